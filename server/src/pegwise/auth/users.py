@@ -1,0 +1,22 @@
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pegwise.auth.models import User
+from pegwise.wallet.models import Wallet
+
+
+async def find_user_by_phone(session: AsyncSession, phone: str) -> User | None:
+    return await session.scalar(select(User).where(User.phone == phone))
+
+
+async def find_or_create_user(session: AsyncSession, phone: str, now: datetime) -> User:
+    """Return the account of the E.164 number `phone`. Every account has a wallet."""
+    user = await find_user_by_phone(session, phone)
+    if user is None:
+        user = User(phone=phone, created_at=now)
+        session.add(user)
+        await session.flush()
+        session.add(Wallet(user_id=user.id))
+    return user

@@ -1,0 +1,13 @@
+from datetime import datetime
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from pegwise.core.database import Base
+
+
+class RateLimitCounter(Base):
+    __tablename__ = "rate_limit_counters"
+
+    key_hash: Mapped[str] = mapped_column(primary_key=True)
+    use_count: Mapped[int]
+    resets_at: Mapped[datetime] = mapped_column(index=True)
