@@ -390,6 +390,26 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "saved_products",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_saved_products_product_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_products_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "product_id", name=op.f("pk_saved_products")),
+    )
+    op.create_table(
+        "saved_stores",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_saved_stores_store_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_stores_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "store_id", name=op.f("pk_saved_stores")),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
