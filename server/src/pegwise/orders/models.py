@@ -18,6 +18,7 @@ class OrderStatus(StrEnum):
     EXPIRED = "Expired"
 
 
+PICKUP_CODE_LENGTH = 6
 OPEN_ORDER_STATUSES = (OrderStatus.PAID, OrderStatus.READY)
 
 
@@ -36,6 +37,7 @@ class Order(Base):
     __tablename__ = "orders"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", postgresql_where=text("status IN ('Paid', 'Ready')")),
         Index(None, "store_id", "status", "created_at"),
         Index(None, "expires_at", postgresql_where=text("status IN ('Paid', 'Ready')")),
     )
@@ -53,4 +55,7 @@ class Order(Base):
     ready_at: Mapped[datetime | None]
     # When it became Collected, Cancelled or Expired.
     closed_at: Mapped[datetime | None]
+    # NULL when the customer cancelled.
     cancellation_reason: Mapped[str | None]
+    # When staff first entered pickup_code.
+    presented_at: Mapped[datetime | None]

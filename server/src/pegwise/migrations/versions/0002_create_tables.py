@@ -284,12 +284,36 @@ def upgrade() -> None:
         sa.Column("redeemed_store_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("chosen_store_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "store_prices",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("sms_message_id", sa.Uuid(), nullable=True),
+        sa.Column("hidden_from_recipient", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("presented_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "refund_cause",
+            sa.Enum("Declined", "Expired", name="refundcause", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("refunded_paise", sa.BigInteger(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(["area_id"], ["areas.id"], name=op.f("fk_gifts_area_id")),
+        sa.ForeignKeyConstraint(
+            ["chosen_store_id"], ["stores.id"], name=op.f("fk_gifts_chosen_store_id")
+        ),
         sa.ForeignKeyConstraint(["product_id"], ["products.id"], name=op.f("fk_gifts_product_id")),
         sa.ForeignKeyConstraint(
             ["redeemed_store_id"], ["stores.id"], name=op.f("fk_gifts_redeemed_store_id")
         ),
         sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_gifts_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["sms_message_id"], ["sms_messages.id"], name=op.f("fk_gifts_sms_message_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_gifts")),
         sa.UniqueConstraint("code", name=op.f("uq_gifts_code")),
     )
@@ -297,6 +321,13 @@ def upgrade() -> None:
         op.f("ix_gifts_expires_at"),
         "gifts",
         ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'Sent'"),
+    )
+    op.create_index(
+        op.f("ix_gifts_recipient_phone"),
+        "gifts",
+        ["recipient_phone"],
         unique=False,
         postgresql_where=sa.text("status = 'Sent'"),
     )
@@ -365,6 +396,7 @@ def upgrade() -> None:
         sa.Column("ready_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancellation_reason", sa.Text(), nullable=True),
+        sa.Column("presented_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_orders_store_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_orders_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
@@ -382,6 +414,13 @@ def upgrade() -> None:
         "orders",
         ["store_id", "status", "created_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_orders_user_id"),
+        "orders",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('Paid', 'Ready')"),
     )
     op.create_index(
         op.f("ix_orders_user_id_created_at_id"),
