@@ -4,6 +4,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pegwise.auth.models import User
+from pegwise.core.unit_of_work import UnitOfWork
+from pegwise.wallet.closing import inherit_wallet_limits
 from pegwise.wallet.models import Wallet
 
 
@@ -19,4 +21,11 @@ async def find_or_create_user(session: AsyncSession, phone: str, now: datetime) 
         session.add(user)
         await session.flush()
         session.add(Wallet(user_id=user.id))
+    return user
+
+
+async def sign_up_user(unit: UnitOfWork, phone: str) -> User:
+    """Return the account for a first sign-in, with the limits of a deleted one of that number."""
+    user = await find_or_create_user(unit.session, phone, unit.now)
+    await inherit_wallet_limits(unit, user.id, phone)
     return user

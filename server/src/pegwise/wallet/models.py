@@ -2,10 +2,11 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pegwise.core.database import Base, PaiseColumn, UuidKey
+from pegwise.limits.models import LimitColumns
 
 
 class TransactionType(StrEnum):
@@ -24,7 +25,7 @@ class TransactionStatus(StrEnum):
     FAILED = "failed"
 
 
-class Wallet(Base):
+class Wallet(LimitColumns, Base):
     __tablename__ = "wallets"
     __table_args__ = (CheckConstraint("balance_paise >= 0", name="balance_not_negative"),)
 
@@ -38,6 +39,9 @@ class WalletTransaction(Base):
         # Each order, gift or payment is debited once and refunded at most once.
         UniqueConstraint("ref", "type"),
         Index(None, "user_id", "created_at", "id"),
+        # The month's load and spending.
+        Index(None, "user_id", "type", "created_at"),
+        Index(None, "user_id", postgresql_where=text("status = 'pending'")),
     )
 
     id: Mapped[UuidKey]

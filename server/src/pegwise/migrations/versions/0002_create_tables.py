@@ -113,6 +113,19 @@ def upgrade() -> None:
         op.f("ix_rate_limit_counters_resets_at"), "rate_limit_counters", ["resets_at"], unique=False
     )
     op.create_table(
+        "retained_limits",
+        sa.Column("phone_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("monthly_limit_paise", sa.BigInteger(), nullable=True),
+        sa.Column("next_limit_paise", sa.BigInteger(), nullable=True),
+        sa.Column("next_limit_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("excluded_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("inherited_month", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("inherited_load_paise", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("inherited_spent_paise", sa.BigInteger(), server_default="0", nullable=False),
+        sa.PrimaryKeyConstraint("phone_hash", name=op.f("pk_retained_limits")),
+    )
+    op.create_table(
         "sms_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
@@ -462,6 +475,13 @@ def upgrade() -> None:
         "wallets",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("balance_paise", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("monthly_limit_paise", sa.BigInteger(), nullable=True),
+        sa.Column("next_limit_paise", sa.BigInteger(), nullable=True),
+        sa.Column("next_limit_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("excluded_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("inherited_month", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("inherited_load_paise", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("inherited_spent_paise", sa.BigInteger(), server_default="0", nullable=False),
         sa.CheckConstraint("balance_paise >= 0", name=op.f("ck_wallets_balance_not_negative")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallets_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_wallets")),
@@ -518,8 +538,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("ref", "type", name=op.f("uq_wallet_transactions_ref_type")),
     )
     op.create_index(
+        op.f("ix_wallet_transactions_user_id"),
+        "wallet_transactions",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
         op.f("ix_wallet_transactions_user_id_created_at_id"),
         "wallet_transactions",
         ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_wallet_transactions_user_id_type_created_at"),
+        "wallet_transactions",
+        ["user_id", "type", "created_at"],
         unique=False,
     )
