@@ -1,18 +1,25 @@
-"""The API. Run with `uvicorn --factory pegwise.main:create_production_app`."""
+"""The API application. `pegwise serve` runs it."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from pegwise.core.body_limit import BodyLimitMiddleware
 from pegwise.core.error_handlers import declare_problems, register_error_handlers
 from pegwise.core.errors import Problem
 from pegwise.core.features import import_feature_modules
+from pegwise.core.json_logging import configure_logging
+from pegwise.core.request_log import RequestLogMiddleware
+from pegwise.core.request_rate_limit import RequestRateLimitMiddleware
 from pegwise.core.resources import Resources, create_resources
-from pegwise.core.settings import Settings
+from pegwise.core.settings import load_settings
+from pegwise.events.hub import run_event_hub
+from pegwise.events.schemas import declare_event_messages
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -21,8 +28,10 @@ def get_operation_id(route: APIRoute) -> str:
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
-    await app.state.resources.close()
+    resources: Resources = app.state.resources
+    async with run_event_hub(resources.redis) as app.state.event_hub:
+        yield
+    await resources.close()
 
 
 def create_api() -> FastAPI:
@@ -34,6 +43,7 @@ def create_api() -> FastAPI:
         generate_unique_id_function=get_operation_id,
         responses={"default": {"model": Problem, "description": "A problem document."}},
         openapi_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     register_error_handlers(app)
     for module in import_feature_modules("router"):
@@ -44,14 +54,26 @@ def create_api() -> FastAPI:
 def create_openapi_document() -> dict[str, object]:
     document = create_api().openapi()
     declare_problems(document)
+    declare_event_messages(document)
     return document
 
 
 def create_app(resources: Resources) -> FastAPI:
     app = create_api()
     app.state.resources = resources
+    # The middleware added last sees a request first.
+    app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=1)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(
+        RequestRateLimitMiddleware,
+        limit=resources.settings.requests_per_address_per_minute,
+        clock=resources.clock,
+    )
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 
 def create_production_app() -> FastAPI:
-    return create_app(create_resources(Settings()))
+    settings = load_settings()
+    configure_logging(settings.log_level)
+    return create_app(create_resources(settings))

@@ -1,14 +1,19 @@
 """The Celery application that runs the features' sweeps."""
 
 import asyncio
+import logging
+import secrets
 from collections.abc import Callable
 
 from celery import Celery
 
 from pegwise.core.features import import_feature_modules
+from pegwise.core.json_logging import request_id_variable
 from pegwise.core.resources import Resources
 from pegwise.core.settings import Settings
 from pegwise.core.sweeps import Sweep
+
+logger = logging.getLogger(__name__)
 
 
 def create_celery_app(
@@ -33,7 +38,12 @@ def create_celery_app(
 
     @app.task(name="pegwise.run_sweep")
     def run_sweep(name: str) -> None:
-        asyncio.run(run_with_resources(sweeps[name]))
+        request_id_variable.set(secrets.token_hex(8))
+        try:
+            asyncio.run(run_with_resources(sweeps[name]))
+        except Exception:
+            # Celery's own report would quote the exception's message. The next run is the retry.
+            logger.exception("Sweep %s failed.", name)
 
     for name, sweep in sweeps.items():
         # `expires` drops the runs that queue up while no worker is running.

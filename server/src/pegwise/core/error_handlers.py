@@ -19,6 +19,11 @@ from pegwise.core.errors import (
 PROBLEM_MEDIA_TYPE = "application/problem+json"
 
 
+class BodyTooLargeError(ProblemError):
+    status = 413
+    code = "body_too_large"
+
+
 def create_problem_response(error: ProblemError) -> Response:
     problem = Problem(
         title=HTTPStatus(error.status).phrase,
@@ -46,7 +51,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_framework_error(_: Request, error: HTTPException) -> Response:
-        error_classes = {404: NotFoundError, 405: MethodNotAllowedError}
+        error_classes = {404: NotFoundError, 405: MethodNotAllowedError, 413: BodyTooLargeError}
         error_class = error_classes.get(error.status_code, InvalidRequestError)
         response = create_problem_response(error_class(error.detail))
         response.headers.update(error.headers or {})

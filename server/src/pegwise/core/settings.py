@@ -1,13 +1,20 @@
 """Settings from the environment, validated at start-up. No secret has a default."""
 
 from pathlib import Path
+from typing import Annotated, Literal
 
-from pydantic import Field, PostgresDsn, RedisDsn, SecretStr
-from pydantic_settings import BaseSettings
+from pydantic import BeforeValidator, Field, IPvAnyNetwork, PostgresDsn, RedisDsn, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+def split_list(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
 class DatabaseSettings(BaseSettings):
     """The subset that the operator commands need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: PostgresDsn
     database_pool_size: int = Field(default=16, ge=1)
@@ -33,6 +40,29 @@ class Settings(DatabaseSettings):
     android_install_url: str | None = None
     ios_install_url: str | None = None
 
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
+    trusted_proxies: Annotated[list[IPvAnyNetwork], NoDecode, BeforeValidator(split_list)] = []
+
+    # Mobile operators put thousands of subscribers behind one address.
+    requests_per_address_per_minute: int = Field(default=12_000, ge=1)
     code_requests_per_phone_per_hour: int = 10
     code_requests_per_address_per_hour: int = 200
     gifts_per_sender_per_day: int = 10
+
+
+def describe_invalid_settings(error: ValidationError) -> str:
+    """Name each setting and its fault, without its value."""
+    faults = [
+        f"{str(item['loc'][0]).upper()} "
+        + ("is not set" if item["type"] == "missing" else f"is not valid ({item['msg']})")
+        for item in error.errors()
+    ]
+    return f"Error: {'; '.join(faults)}."
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line that names the settings at fault."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        raise SystemExit(describe_invalid_settings(error)) from None

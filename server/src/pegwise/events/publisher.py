@@ -12,6 +12,8 @@ from pegwise.core.unit_of_work import UnitOfWork
 
 logger = logging.getLogger(__name__)
 
+CHANNEL_PREFIX = "pegwise:"
+
 
 class Topic(StrEnum):
     ACCOUNT = "account"
@@ -24,11 +26,11 @@ class Topic(StrEnum):
 
 
 def get_user_channel(user_id: UUID) -> str:
-    return f"pegwise:user:{user_id}"
+    return f"{CHANNEL_PREFIX}user:{user_id}"
 
 
 def get_store_channel(store_id: UUID) -> str:
-    return f"pegwise:store:{store_id}"
+    return f"{CHANNEL_PREFIX}store:{store_id}"
 
 
 async def send_event(redis: Redis, channel: str, topic: Topic) -> None:
