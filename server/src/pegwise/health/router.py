@@ -36,4 +36,6 @@ async def get_readiness(unit: Unit) -> HealthReport:
     """Answer 503 without PostgreSQL. Without Redis the API still serves, and is `degraded`."""
     async with asyncio.timeout(DATABASE_TIMEOUT_SECONDS):
         await unit.session.execute(select(literal(1)))
-    return HealthReport(status="ok" if await is_redis_reachable(unit.resources.redis) else "degraded")
+    return HealthReport(
+        status="ok" if await is_redis_reachable(unit.resources.redis) else "degraded"
+    )
