@@ -12,6 +12,13 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 from pegwise.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# The lowest score that the `<%` operator of pg_trgm accepts.
+MIN_WORD_SIMILARITY = 0.35
+SERVER_SETTINGS = {
+    "pg_trgm.word_similarity_threshold": str(MIN_WORD_SIMILARITY),
+    # Compiling takes longer than any query of a request.
+    "jit": "off",
+}
 
 UuidKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 PaiseColumn = Annotated[int, mapped_column(BigInteger)]
@@ -44,5 +51,5 @@ def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         hide_parameters=True,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": SERVER_SETTINGS},
     )

@@ -1,12 +1,13 @@
 """One transaction per request or task. Services receive it and never commit."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import Depends, Request
+from sqlalchemy import Executable, Row
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pegwise.core.background import Job
@@ -20,6 +21,13 @@ class UnitOfWork:
     session: AsyncSession
     now: datetime
     after_commit_jobs: list[Job] = field(default_factory=list)
+
+    async def fetch_rows(
+        self, statement: Executable, parameters: Mapping[str, object]
+    ) -> Sequence[Row[*tuple[Any, ...]]]:
+        """Read plain rows without the ORM's overhead. Pending objects are not flushed first."""
+        connection = await self.session.connection()
+        return (await connection.execute(statement, parameters)).all()
 
     async def commit(self) -> None:
         await self.session.commit()

@@ -1,0 +1,20 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from pegwise.auth.dependencies import CurrentUser
+from pegwise.core.unit_of_work import Unit
+from pegwise.search.schemas import SearchPage, SearchParameters
+from pegwise.search.service import search_products
+from pegwise.stores.browsing import check_area_browsable
+
+router = APIRouter(tags=["search"])
+
+
+@router.get("/search")
+async def search_drinks(
+    unit: Unit, user: CurrentUser, query: Annotated[SearchParameters, Query()]
+) -> SearchPage:
+    """Search the area's in-stock drinks by name, genre and size, best match first."""
+    await check_area_browsable(unit, user, query.area_id)
+    return await search_products(unit, query)

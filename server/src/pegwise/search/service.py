@@ -1,0 +1,149 @@
+"""Trigram search over the products that an area has in stock."""
+
+from collections.abc import Sequence
+from functools import cache
+from typing import Any
+
+from sqlalchemy import ColumnElement, Row, Select, Text, bindparam, func, literal, or_, select, true
+
+from pegwise.catalogue.availability import IN_STOCK_IN_AREA
+from pegwise.catalogue.models import Product, StockItem
+from pegwise.core.unit_of_work import UnitOfWork
+from pegwise.search.schemas import SearchPage, SearchParameters, SearchResult
+from pegwise.search.terms import SearchTerms, parse_search_terms
+
+# Lower scores, down to `core.database.MIN_WORD_SIMILARITY`, are only close matches.
+GOOD_MATCH_SCORE = 0.5
+
+TEXT = bindparam("text", type_=Text)
+COMPACT_TEXT = bindparam("compact_text", type_=Text)
+
+
+def build_matches_statement(
+    *, has_text: bool, has_genre: bool, has_size: bool
+) -> Select[*tuple[Any, ...]]:
+    """Select the in-stock products that match, each with its score and lowest price."""
+    lowest_price = (
+        select(StockItem.price_paise)
+        .where(IN_STOCK_IN_AREA, StockItem.product_id == Product.id)
+        .order_by(StockItem.price_paise)
+        .limit(1)
+        .lateral()
+    )
+    conditions: list[ColumnElement[bool]] = []
+    score: ColumnElement[float] = literal(1.0)
+    if has_text:
+        conditions.append(
+            or_(
+                TEXT.bool_op("<%")(Product.search_name),
+                COMPACT_TEXT.bool_op("<%")(Product.compact_name),
+            )
+        )
+        score = func.greatest(
+            func.word_similarity(TEXT, Product.search_name),
+            func.word_similarity(COMPACT_TEXT, Product.compact_name),
+        )
+    if has_genre:
+        conditions.append(Product.genre == bindparam("genre"))
+    if has_size:
+        name_words = func.string_to_array(Product.search_name, " ")
+        conditions.append(
+            or_(
+                Product.volume_ml == bindparam("volume_ml"),
+                bindparam("size_word", type_=Text) == func.any(name_words),
+            )
+        )
+    return (
+        select(
+            Product.id.label("product_id"),
+            Product.name,
+            Product.genre,
+            Product.volume_ml,
+            Product.compact_name,
+            lowest_price.c.price_paise.label("lowest_price_paise"),
+            score.label("score"),
+        )
+        .join_from(Product, lowest_price, true())
+        .where(*conditions)
+    )
+
+
+@cache
+def build_search_statement(
+    *, has_text: bool, has_genre: bool, has_size: bool
+) -> Select[*tuple[Any, ...]]:
+    matches = build_matches_statement(
+        has_text=has_text, has_genre=has_genre, has_size=has_size
+    ).cte("matches")
+    best_score = select(func.max(matches.c.score)).correlate(None).scalar_subquery()
+    order: list[ColumnElement[Any]] = [matches.c.compact_name, matches.c.volume_ml]
+    if has_text:
+        # Among equal scores, names that start with the query come first.
+        prefix_score = func.similarity(
+            COMPACT_TEXT, func.left(matches.c.compact_name, func.length(COMPACT_TEXT))
+        )
+        order = [matches.c.score.desc(), prefix_score.desc(), *order]
+    page = (
+        select(
+            matches,
+            func.row_number().over(order_by=order).label("rank"),
+            func.count().over().label("total"),
+        )
+        .where(or_(matches.c.score >= GOOD_MATCH_SCORE, best_score < GOOD_MATCH_SCORE))
+        .order_by("rank")
+        .offset(bindparam("offset"))
+        .limit(bindparam("limit"))
+        .subquery()
+    )
+    # Stores are counted after LIMIT, for the rows of the page alone.
+    store_count = select(func.count()).where(
+        IN_STOCK_IN_AREA, StockItem.product_id == page.c.product_id
+    )
+    return select(page, store_count.scalar_subquery().label("store_count")).order_by(page.c.rank)
+
+
+async def fetch_matches(
+    unit: UnitOfWork, terms: SearchTerms, area_id: str, offset: int, limit: int
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    statement = build_search_statement(
+        has_text=bool(terms.text),
+        has_genre=terms.genre is not None,
+        has_size=terms.volume_ml is not None,
+    )
+    parameters = {
+        **terms._asdict(),
+        "compact_text": terms.text.replace(" ", ""),
+        "area_id": area_id,
+        "offset": offset,
+        "limit": limit,
+    }
+    return await unit.fetch_rows(statement, parameters)
+
+
+def list_attempts(query: SearchParameters) -> list[SearchTerms]:
+    """Return the terms as typed, then without the size, then without the genre word as well."""
+    terms = parse_search_terms(query.q)
+    terms = terms._replace(genre=query.genre or terms.genre)
+    if not terms.text:
+        return [terms]
+    relaxed_terms = [SearchTerms(terms.text, terms.genre), SearchTerms(terms.text, query.genre)]
+    return list(dict.fromkeys([terms, *relaxed_terms]))
+
+
+async def search_products(unit: UnitOfWork, query: SearchParameters) -> SearchPage:
+    attempts = list_attempts(query)
+    for attempt_index, terms in enumerate(attempts):
+        rows = await fetch_matches(unit, terms, query.area_id, query.offset, query.limit)
+        if rows:
+            return SearchPage(
+                items=[SearchResult.model_validate(row) for row in rows],
+                next_cursor=query.get_next_cursor(rows[0].total),
+                total=rows[0].total,
+                genre=terms.genre,
+                volume_ml=terms.volume_ml,
+                close_matches=attempt_index > 0 or rows[0].score < GOOD_MATCH_SCORE,
+            )
+    terms = attempts[0]
+    return SearchPage(
+        items=[], total=0, genre=terms.genre, volume_ml=terms.volume_ml, close_matches=False
+    )
