@@ -8,8 +8,10 @@ from pegwise.core.errors import ProblemError
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.limits.models import RetainedLimits
 from pegwise.limits.service import RAISE_DELAY, compute_phone_hash, find_retained_limits
+from pegwise.topups.caps import IS_PENDING
+from pegwise.topups.models import TopUp
 from pegwise.wallet.ledger import lock_wallet, post_transaction
-from pegwise.wallet.models import TransactionStatus, TransactionType, WalletTransaction
+from pegwise.wallet.models import TransactionType
 from pegwise.wallet.months import (
     compute_month_load,
     compute_month_spending,
@@ -37,9 +39,7 @@ class WalletEmptyError(ProblemError):
 async def has_pending_top_up(unit: UnitOfWork, user_id: UUID) -> bool:
     """Lock the wallet first, so that no top-up starts before this transaction ends."""
     await lock_wallet(unit, user_id)
-    is_pending = exists().where(
-        WalletTransaction.user_id == user_id, WalletTransaction.status == TransactionStatus.PENDING
-    )
+    is_pending = exists().where(TopUp.user_id == user_id, IS_PENDING)
     return bool(await unit.session.scalar(select(is_pending)))
 
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pegwise.core.database import Base, PaiseColumn, UuidKey
@@ -41,7 +41,6 @@ class WalletTransaction(Base):
         Index(None, "user_id", "created_at", "id"),
         # The month's load and spending.
         Index(None, "user_id", "type", "created_at"),
-        Index(None, "user_id", postgresql_where=text("status = 'pending'")),
     )
 
     id: Mapped[UuidKey]
