@@ -3,7 +3,6 @@
 from datetime import timedelta
 from uuid import UUID
 
-from pegwise.auth.sessions import AuthenticatedUser
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.events.publisher import Topic, publish_user_event
 from pegwise.limits.service import RAISE_DELAY, get_monthly_limit
@@ -27,8 +26,8 @@ async def change_monthly_limit(unit: UnitOfWork, user_id: UUID, limit_paise: int
     return wallet
 
 
-async def extend_exclusion(unit: UnitOfWork, user: AuthenticatedUser, days: int) -> Wallet:
-    wallet = await lock_wallet(unit, user.id)
+async def extend_exclusion(unit: UnitOfWork, user_id: UUID, days: int) -> Wallet:
+    wallet = await lock_wallet(unit, user_id)
     wallet.excluded_until = max(unit.now + timedelta(days=days), wallet.excluded_until or unit.now)
-    publish_user_event(unit, user.id, Topic.WALLET)
+    publish_user_event(unit, user_id, Topic.WALLET)
     return wallet

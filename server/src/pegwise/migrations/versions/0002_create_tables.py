@@ -147,6 +147,14 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "wallet_caps",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("balance_cap_paise", sa.BigInteger(), nullable=False),
+        sa.Column("monthly_load_cap_paise", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_wallet_caps_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wallet_caps")),
+    )
+    op.create_table(
         "stores",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("area_id", sa.Text(), nullable=False),
@@ -186,6 +194,35 @@ def upgrade() -> None:
     op.create_index(op.f("ix_closures_area_id"), "closures", ["area_id"], unique=False)
     op.create_index(op.f("ix_closures_ends_at"), "closures", ["ends_at"], unique=False)
     op.create_index(op.f("ix_closures_store_id"), "closures", ["store_id"], unique=False)
+    op.create_table(
+        "statements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "unpaid", "paid", name="statementstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("total_paise", sa.BigInteger(), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("bank_reference", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_statements_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_statements")),
+        sa.UniqueConstraint(
+            "store_id", "created_at", name=op.f("uq_statements_store_id_created_at")
+        ),
+    )
+    op.create_index(
+        op.f("ix_statements_created_at_id"), "statements", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_statements_status_created_at_id"),
+        "statements",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "stock_items",
         sa.Column("store_id", sa.Uuid(), nullable=False),
@@ -246,6 +283,7 @@ def upgrade() -> None:
         "earnings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("statement_id", sa.Uuid(), nullable=False),
         sa.Column(
             "source",
             sa.Enum(
@@ -265,14 +303,17 @@ def upgrade() -> None:
         sa.Column("staff_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["staff_id"], ["users.id"], name=op.f("fk_earnings_staff_id")),
+        sa.ForeignKeyConstraint(
+            ["statement_id"], ["statements.id"], name=op.f("fk_earnings_statement_id")
+        ),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_earnings_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_earnings")),
         sa.UniqueConstraint("source_id", "source", name=op.f("uq_earnings_source_id_source")),
     )
     op.create_index(
-        op.f("ix_earnings_store_id_created_at_id"),
+        op.f("ix_earnings_statement_id_created_at_id"),
         "earnings",
-        ["store_id", "created_at", "id"],
+        ["statement_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -462,6 +503,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "store_id", name=op.f("pk_saved_stores")),
     )
     op.create_table(
+        "scan_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("amount_paise", sa.BigInteger(), nullable=False),
+        sa.Column("refunded_paise", sa.BigInteger(), nullable=False),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "refunded_paise BETWEEN 0 AND amount_paise",
+            name=op.f("ck_scan_payments_refund_within_amount"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_scan_payments_store_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_scan_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scan_payments")),
+    )
+    op.create_index(
+        op.f("ix_scan_payments_store_id_created_at_id"),
+        "scan_payments",
+        ["store_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -485,6 +552,49 @@ def upgrade() -> None:
         sa.CheckConstraint("balance_paise >= 0", name=op.f("ck_wallets_balance_not_negative")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_wallets_user_id")),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_wallets")),
+    )
+    op.create_table(
+        "top_ups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_paise", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "done", "failed", name="transactionstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("payment_url", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("late_success_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("refund_reference", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["wallets.user_id"], name=op.f("fk_top_ups_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_top_ups")),
+    )
+    op.create_index(
+        op.f("ix_top_ups_created_at_id"),
+        "top_ups",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("late_success_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_top_ups_status_next_check_at"),
+        "top_ups",
+        ["status", "next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("next_check_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_top_ups_user_id"),
+        "top_ups",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "wallet_transactions",
@@ -536,13 +646,6 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_wallet_transactions")),
         sa.UniqueConstraint("ref", "type", name=op.f("uq_wallet_transactions_ref_type")),
-    )
-    op.create_index(
-        op.f("ix_wallet_transactions_user_id"),
-        "wallet_transactions",
-        ["user_id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_index(
         op.f("ix_wallet_transactions_user_id_created_at_id"),
