@@ -36,5 +36,5 @@ class ProductInput(ApiModel):
 class ProductFilter(ApiModel):
     q: Annotated[InputText, Field(max_length=100)] = ""
     genre: Genre | None = None
-    cursor: str | None = Field(default=None, max_length=4000)
+    cursor: UUID | None = None
     limit: int = Field(default=50, ge=1, le=MAX_PAGE_SIZE)

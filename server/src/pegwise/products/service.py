@@ -1,0 +1,69 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pegwise.audit.service import record_audit_entry
+from pegwise.catalogue.models import Product, StockItem
+from pegwise.catalogue.search_text import normalize_search_text
+from pegwise.catalogue.versions import mark_catalogues_changed
+from pegwise.core.errors import NotFoundError, ProblemError
+from pegwise.core.unit_of_work import UnitOfWork
+from pegwise.products.schemas import ProductInput
+from pegwise.stock.locks import lock_stores
+from pegwise.stores.models import Store
+
+
+class ProductExistsError(ProblemError):
+    status = 409
+    code = "product_exists"
+
+
+async def load_product(session: AsyncSession, product_id: UUID) -> Product:
+    product = await session.get(Product, product_id)
+    if product is None:
+        raise NotFoundError(f"No product has id {product_id}.")
+    return product
+
+
+def describe_product(product: Product) -> str:
+    return f"{product.name}, {product.volume_ml} ml"
+
+
+async def save_product(session: AsyncSession, product: Product, values: ProductInput) -> None:
+    product.name = values.name
+    product.search_name = normalize_search_text(values.name)
+    product.genre = values.genre
+    product.volume_ml = values.volume_ml
+    session.add(product)
+    try:
+        await session.flush()
+    except IntegrityError as error:
+        raise ProductExistsError(
+            f"Another product has name {values.name!r} and volumeMl {values.volume_ml}."
+        ) from error
+
+
+async def create_product(unit: UnitOfWork, actor_id: UUID, values: ProductInput) -> Product:
+    product = Product()
+    await save_product(unit.session, product, values)
+    summary = f"Added {describe_product(product)} ({product.genre})."
+    record_audit_entry(unit, actor_id, "product.create", product.id, summary)
+    return product
+
+
+async def update_product(
+    unit: UnitOfWork, actor_id: UUID, product_id: UUID, values: ProductInput
+) -> Product:
+    product = await load_product(unit.session, product_id)
+    previous_description = f"{describe_product(product)} ({product.genre})"
+    lists_product = select(StockItem).where(
+        StockItem.store_id == Store.id, StockItem.product_id == product_id
+    )
+    stores = await lock_stores(unit.session, lists_product.exists())
+    await save_product(unit.session, product, values)
+    await mark_catalogues_changed(unit.session, [store.id for store in stores])
+    summary = f"Changed {previous_description} to {describe_product(product)} ({product.genre})."
+    record_audit_entry(unit, actor_id, "product.update", product.id, summary)
+    return product
