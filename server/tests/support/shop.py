@@ -4,8 +4,10 @@ from dataclasses import dataclass
 
 import pytest
 from httpx import AsyncClient
+from sqlalchemy import update
 
-from pegwise.catalogue.models import Product
+from pegwise.catalogue.models import Product, StockItem
+from pegwise.core.unit_of_work import open_unit_of_work
 from pegwise.stores.models import Store
 from tests.support.factory import Account
 from tests.support.fakes import FakeSmsSender
@@ -26,6 +28,11 @@ class Shop:
     def build_cart(self, **line):
         defaults = {"productId": str(self.product.id), "qty": 1, "pricePaise": PRICE_PAISE}
         return {"storeId": str(self.store.id), "items": [defaults | line]}
+
+    async def update_stock(self, factory, **values):
+        statement = update(StockItem).where(StockItem.store_id == self.store.id).values(**values)
+        async with open_unit_of_work(factory.resources) as unit:
+            await unit.session.execute(statement)
 
     async def post(self, path, body=None, account=None):
         headers = (account or self.customer).create_payment_headers()

@@ -195,6 +195,16 @@ def upgrade() -> None:
     op.create_index(op.f("ix_closures_ends_at"), "closures", ["ends_at"], unique=False)
     op.create_index(op.f("ix_closures_store_id"), "closures", ["store_id"], unique=False)
     op.create_table(
+        "code_entry_locks",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_code_entry_locks_store_id")
+        ),
+        sa.PrimaryKeyConstraint("store_id", name=op.f("pk_code_entry_locks")),
+    )
+    op.create_table(
         "statements",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
