@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import BigInteger, ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -22,10 +22,15 @@ class ReconciliationReport:
     mismatches: list[str]
 
 
+def build_sum(column: InstrumentedAttribute[int]) -> ColumnElement[int]:
+    """PostgreSQL's sum of bigint is numeric, and NULL without rows; this is always an integer."""
+    return func.coalesce(func.sum(column), 0).cast(BigInteger)
+
+
 async def sum_column(
     session: AsyncSession, column: InstrumentedAttribute[int], *conditions: ColumnElement[bool]
 ) -> int:
-    return int(await session.scalar(select(func.sum(column)).where(*conditions)) or 0)
+    return (await session.scalars(select(build_sum(column)).where(*conditions))).one()
 
 
 async def sum_transactions(session: AsyncSession, transaction_type: TransactionType) -> int:
@@ -45,7 +50,7 @@ async def compute_holdings(session: AsyncSession) -> dict[str, int]:
 
 
 async def find_wallet_mismatches(session: AsyncSession) -> list[str]:
-    ledger_sum = func.coalesce(func.sum(WalletTransaction.amount_paise), 0)
+    ledger_sum = build_sum(WalletTransaction.amount_paise)
     rows = await session.execute(
         select(Wallet.user_id, Wallet.balance_paise, ledger_sum)
         .outerjoin(WalletTransaction, (WalletTransaction.user_id == Wallet.user_id) & IS_DONE)
@@ -59,7 +64,7 @@ async def find_wallet_mismatches(session: AsyncSession) -> list[str]:
 
 
 async def find_statement_mismatches(session: AsyncSession) -> list[str]:
-    row_sum = func.coalesce(func.sum(Earning.amount_paise), 0)
+    row_sum = build_sum(Earning.amount_paise)
     rows = await session.execute(
         select(Statement.id, Statement.total_paise, row_sum)
         .outerjoin(Earning, Earning.statement_id == Statement.id)
