@@ -11,8 +11,9 @@ from pegwise.auth.users import find_or_create_user, find_user_by_phone
 from pegwise.core.phone import normalize_phone
 from pegwise.core.schemas import ApiModel
 from pegwise.core.unit_of_work import UnitOfWork
+from pegwise.topups.models import TopUp
 from pegwise.wallet.ledger import post_transaction
-from pegwise.wallet.models import TransactionType
+from pegwise.wallet.models import TransactionStatus, TransactionType
 
 
 class AccountDraft(ApiModel):
@@ -47,16 +48,27 @@ async def generate_unused_phone(unit: UnitOfWork) -> str:
             return phone
 
 
+async def add_completed_top_up(unit: UnitOfWork, user_id: UUID, amount_paise: int) -> None:
+    """Credit the wallet as a paid top-up does, so that it reconciles, but without the caps."""
+    top_up = TopUp(
+        id=uuid4(),
+        user_id=user_id,
+        amount_paise=amount_paise,
+        status=TransactionStatus.DONE,
+        created_at=unit.now,
+        expires_at=unit.now,
+    )
+    unit.session.add(top_up)
+    top_up_type = TransactionType.TOP_UP
+    await post_transaction(unit, user_id, top_up_type, amount_paise, top_up.id, top_up_type, "")
+
+
 async def create_account(unit: UnitOfWork, draft: AccountDraft) -> User:
-    """The balance is a completed top-up, so the ledger reconciles."""
     phone = normalize_phone(draft.phone) if draft.phone else await generate_unused_phone(unit)
     user = await find_or_create_user(unit.session, phone, unit.now)
     user.role, user.store_id = draft.role, draft.store_id
     user.dob, user.name = draft.dob, draft.name
     await unit.session.flush()
     if draft.balance_paise:
-        top_up = TransactionType.TOP_UP
-        await post_transaction(
-            unit, user.id, top_up, draft.balance_paise, uuid4(), top_up, "Top-up"
-        )
+        await add_completed_top_up(unit, user.id, draft.balance_paise)
     return user

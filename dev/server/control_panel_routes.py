@@ -11,6 +11,7 @@ from pegwise.core.schemas import ApiModel, Page
 from pegwise.core.unit_of_work import Unit
 from pegwise.gifts.models import Gift, GiftStatus
 from pegwise.orders.models import OPEN_ORDER_STATUSES, Order
+from pegwise.scanpay.qr import format_qr_text
 from pegwise.stores.models import Store
 
 MAX_CODE_COUNT = 5
@@ -55,7 +56,7 @@ async def list_qr_samples(unit: Unit) -> Page[QrSample]:
         .limit(MAX_CODE_COUNT)
     )
     samples = [
-        *((f"Pay {store.name}", store.qr_token) for store in stores),
+        *((f"Pay {store.name}", format_qr_text(store)) for store in stores),
         ("A UPI QR", "upi://pay?pa=teastall@example&pn=Tea%20Stall"),
         *((f"Pickup code of order {order.number}", order.pickup_code) for order in orders),
         *((f"Gift code from {gift.sender_name}", gift.code) for gift in gifts),

@@ -20,11 +20,15 @@ from pegwise.core.database import Base
 from pegwise.core.errors import NotFoundError
 from pegwise.core.schemas import ApiModel
 from pegwise.core.unit_of_work import Unit, UnitOfWork
+from pegwise.gifts.models import Gift
+from pegwise.orders.models import Order
+from pegwise.scanpay.qr import format_qr_text
 from pegwise.stores.models import Store
 from pegwise.stores.schedule import WeeklyInterval
+from pegwise.topups.models import TopUp
 from pegwise.wallet.models import WalletTransaction
 
-TABLE_NAMES = {"orders": "orders", "gifts": "gifts", "topups": "top_ups"}
+MODELS: dict[str, type[Base]] = {"orders": Order, "gifts": Gift, "topups": TopUp}
 
 router = APIRouter()
 
@@ -111,7 +115,7 @@ async def create_stocked_store(unit: Unit, draft: StoreDraft) -> CreatedStore:
         for item, product_id in zip(draft.items, product_ids, strict=True)
     )
     return CreatedStore(
-        id=store.id, name=store.name, qr_text=store.qr_token, product_ids=product_ids
+        id=store.id, name=store.name, qr_text=format_qr_text(store), product_ids=product_ids
     )
 
 
@@ -121,7 +125,7 @@ async def backdate_row(
 ) -> None:
     """Move every timestamp of the row into the past, so that the worker finds it due."""
     offset = timedelta(hours=request.hours)
-    table = Base.metadata.tables[TABLE_NAMES[collection]]
+    table = Base.metadata.tables[MODELS[collection].__tablename__]
     timestamps = [column for column in table.columns if isinstance(column.type, DateTime)]
     updated_id = await unit.session.scalar(
         update(table)
