@@ -19,6 +19,6 @@ class IpLocator:
         except ValueError:
             return None
         # A record without a city holds the centre of the country.
-        if not record or "city" not in record or "location" not in record:
+        if not record or "city" not in record or "latitude" not in record.get("location", {}):
             return None
         return record["location"]["latitude"], record["location"]["longitude"]

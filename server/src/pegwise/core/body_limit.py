@@ -12,7 +12,7 @@ FILE_LIMIT_BYTES = 5 * 1024 * 1024
 # The default limit is added to each as room for the other form fields.
 UPLOAD_LIMITS = [
     (re.compile(r"/tickets"), 3 * FILE_LIMIT_BYTES),
-    (re.compile(r"/stores/[^/]+/price-list.*"), FILE_LIMIT_BYTES),
+    (re.compile(r"/stores/[^/]+/price-list(/preview)?"), FILE_LIMIT_BYTES),
 ]
 
 
