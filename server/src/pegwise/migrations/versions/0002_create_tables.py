@@ -327,6 +327,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "feedback",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("rating", sa.Integer(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("requested_city", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_feedback_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feedback")),
+    )
+    op.create_index(
+        op.f("ix_feedback_created_at_id"), "feedback", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_feedback_user_id"), "feedback", ["user_id"], unique=False)
+    op.create_table(
         "gifts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sender_id", sa.Uuid(), nullable=False),
@@ -564,6 +579,50 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_wallets")),
     )
     op.create_table(
+        "tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False, start=101), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "general",
+                "overcharge",
+                "closed_wallet",
+                name="ticketkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "answered", "closed", name="ticketstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_tickets_order_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_tickets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_tickets_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(op.f("ix_tickets_order_id"), "tickets", ["order_id"], unique=False)
+    op.create_index(
+        op.f("ix_tickets_status_created_at_id"),
+        "tickets",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "top_ups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -668,4 +727,36 @@ def upgrade() -> None:
         "wallet_transactions",
         ["user_id", "type", "created_at"],
         unique=False,
+    )
+    op.create_table(
+        "ticket_messages",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "author",
+            sa.Enum("customer", "support", name="messageauthor", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_messages_ticket_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_messages")),
+    )
+    op.create_index(
+        op.f("ix_ticket_messages_ticket_id"), "ticket_messages", ["ticket_id"], unique=False
+    )
+    op.create_table(
+        "ticket_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=True),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_photos_ticket_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_photos")),
+    )
+    op.create_index(
+        op.f("ix_ticket_photos_ticket_id"), "ticket_photos", ["ticket_id"], unique=False
     )
