@@ -46,6 +46,15 @@ async def test_drink_is_found_first(search, query, expected_name):
     assert (get_names(page)[0], page["closeMatches"]) == (expected_name, False)
 
 
+async def test_age_statement_ranks_first(search, factory):
+    store = await factory.create_store()
+    for age in (12, 18):
+        product = await factory.create_product(f"Chivas Regal Aged {age} Years")
+        await factory.create_stock_item(store, product)
+
+    assert get_names(await search("chivas 18"))[0] == "Chivas Regal Aged 18 Years"
+
+
 async def test_size_in_the_query_is_a_filter(search):
     page = await search("old monk 750")
 

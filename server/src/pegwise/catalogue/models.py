@@ -19,22 +19,23 @@ class Genre(StrEnum):
     OTHER = "other"
 
 
+def create_trigram_index(column_name: str) -> Index:
+    # With fastupdate, imported names wait in a pending list that makes the planner avoid the index.
+    return Index(
+        None,
+        column_name,
+        postgresql_using="gin",
+        postgresql_ops={column_name: "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+
+
 class Product(Base):
     __tablename__ = "products"
     __table_args__ = (
         UniqueConstraint("compact_name", "volume_ml"),
-        Index(
-            None,
-            "search_name",
-            postgresql_using="gin",
-            postgresql_ops={"search_name": "gin_trgm_ops"},
-        ),
-        Index(
-            None,
-            "compact_name",
-            postgresql_using="gin",
-            postgresql_ops={"compact_name": "gin_trgm_ops"},
-        ),
+        create_trigram_index("search_name"),
+        create_trigram_index("compact_name"),
     )
 
     id: Mapped[UuidKey]

@@ -4,7 +4,19 @@ from collections.abc import Sequence
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Select, Text, bindparam, func, literal, or_, select, true
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Row,
+    Select,
+    Text,
+    bindparam,
+    func,
+    literal,
+    or_,
+    select,
+    true,
+)
 
 from pegwise.catalogue.availability import IN_STOCK_IN_AREA
 from pegwise.catalogue.models import Product, StockItem
@@ -17,6 +29,7 @@ GOOD_MATCH_SCORE = 0.5
 
 TEXT = bindparam("text", type_=Text)
 COMPACT_TEXT = bindparam("compact_text", type_=Text)
+NUMBERS = bindparam("numbers", type_=ARRAY(Text))
 
 
 def build_matches_statement(
@@ -33,10 +46,12 @@ def build_matches_statement(
     conditions: list[ColumnElement[bool]] = []
     score: ColumnElement[float] = literal(1.0)
     if has_text:
+        # Subqueries hide the text from the planner. Given the text, it underestimates the cost of
+        # `<%`, scans the table instead of the indexes, and plans again for each query.
         conditions.append(
             or_(
-                TEXT.bool_op("<%")(Product.search_name),
-                COMPACT_TEXT.bool_op("<%")(Product.compact_name),
+                select(TEXT).scalar_subquery().bool_op("<%")(Product.search_name),
+                select(COMPACT_TEXT).scalar_subquery().bool_op("<%")(Product.compact_name),
             )
         )
         score = func.greatest(
@@ -59,6 +74,7 @@ def build_matches_statement(
             Product.name,
             Product.genre,
             Product.volume_ml,
+            Product.search_name,
             Product.compact_name,
             lowest_price.c.price_paise.label("lowest_price_paise"),
             score.label("score"),
@@ -82,7 +98,9 @@ def build_search_statement(
         prefix_score = func.similarity(
             COMPACT_TEXT, func.left(matches.c.compact_name, func.length(COMPACT_TEXT))
         )
-        order = [matches.c.score.desc(), prefix_score.desc(), *order]
+        # A number such as an age statement counts even if other words separate it from the brand.
+        has_numbers = func.string_to_array(matches.c.search_name, " ").bool_op("@>")(NUMBERS)
+        order = [has_numbers.desc(), matches.c.score.desc(), prefix_score.desc(), *order]
     page = (
         select(
             matches,
@@ -113,6 +131,7 @@ async def fetch_matches(
     parameters = {
         **terms._asdict(),
         "compact_text": terms.text.replace(" ", ""),
+        "numbers": [word for word in terms.text.split() if word.isdigit()],
         "area_id": area_id,
         "offset": offset,
         "limit": limit,
