@@ -99,7 +99,7 @@ def parse_flag(text: str) -> bool | None:
 
 def detect_genre(text: str) -> Genre | None:
     # "Rum cask" names what the cask held before, not the drink.
-    words = re.sub(r"\w+ (cask|barrel)s?\b", "", normalize_search_text(text))
+    words = re.sub(r"\w+ (casks?|barrels?|finish(ed)?)\b", "", normalize_search_text(text))
     for genre, pattern in GENRE_PATTERNS.items():
         if re.search(rf"\b({pattern})\b", words):
             return genre
