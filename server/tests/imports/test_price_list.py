@@ -23,6 +23,8 @@ VARIATIONS = {
     "byte-order mark": CLEAN_TEXT.encode("utf-8-sig"),
     "windows-1252": CLEAN_TEXT.encode("cp1252"),
     "utf-16": CLEAN_TEXT.encode("utf-16"),
+    "decomposed accents": CLEAN_TEXT.replace("é", "e\u0301").encode(),
+    "zero-width spaces": CLEAN_TEXT.replace(",", "\u200b,").encode(),
     "upper case": CLEAN_TEXT.upper().encode(),
     "lower case": CLEAN_TEXT.lower().encode(),
     "synonyms": CLEAN_TEXT.replace(HEADER, "Item Name,Size,Rate (Rs.)").encode(),

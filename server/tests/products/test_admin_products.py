@@ -37,6 +37,12 @@ async def test_name_without_a_letter_is_refused(admin_client):
     assert get_refusal(response) == (422, "invalid_request")
 
 
+async def test_name_that_ends_with_a_size_is_refused(admin_client):
+    response = await admin_client.post("/admin/products", json=BODY | {"name": "Kite Gin 750ml"})
+
+    assert get_refusal(response) == (422, "product_name_has_size")
+
+
 async def test_renaming_updates_the_search_name(admin_client, factory):
     product = await factory.create_product()
 

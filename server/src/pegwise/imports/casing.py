@@ -1,6 +1,7 @@
 """Readable letter case for names and addresses that arrive in capitals or in lower case."""
 
 import re
+from functools import lru_cache
 
 ABBREVIATION_PATTERN = re.compile(
     r"v?v?sop|xo|ipa|ig[tp]|docg?|aoc|ub|uk|usa|cbe|ecr|omr|[ivx]+|[b-df-hj-np-tv-xz]{2,}"
@@ -29,6 +30,8 @@ def format_word(match: re.Match[str]) -> str:
     return word if has_own_casing else word.capitalize()
 
 
+# The sizes of one drink are usually neighbouring rows.
+@lru_cache(maxsize=64)
 def format_name(text: str) -> str:
     """Return "McDowell's No.1 XO Brandy" for "MCDOWELL'S NO.1 XO BRANDY"."""
     return re.sub(r"[^\W\d_]+", format_word, re.sub(r"(?<=\w)\(", " (", text))

@@ -5,13 +5,8 @@ import io
 from collections.abc import Sequence
 from decimal import Decimal
 
+from pegwise.earnings.payouts import escape_cell
 from pegwise.stock.schemas import StockEntry
-
-FORMULA_PREFIXES = ("=", "+", "-", "@")
-
-
-def escape_formula(text: str) -> str:
-    return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
 
 
 def write_price_list(entries: Sequence[StockEntry]) -> bytes:
@@ -21,7 +16,7 @@ def write_price_list(entries: Sequence[StockEntry]) -> bytes:
     writer.writerow(["Name", "Genre", "Volume (ml)", "Price (Rs)", "In stock"])
     writer.writerows(
         [
-            escape_formula(entry.name),
+            escape_cell(entry.name),
             entry.genre,
             entry.volume_ml,
             Decimal(entry.price_paise) / 100,

@@ -2,10 +2,10 @@
 
 import csv
 import io
+import unicodedata
 from collections import Counter
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import closing
-from itertools import islice
 from typing import NamedTuple
 from zipfile import ZipFile
 
@@ -45,16 +45,20 @@ def check_row_count(row_count: int) -> None:
 
 
 def format_cell(value: object) -> str:
-    if value is None:
-        return ""
-    # 12 significant digits drop the rounding error of a formula's result.
-    text = f"{value:.12g}" if isinstance(value, float) else str(value)
-    return " ".join(text.split())
+    if isinstance(value, float):
+        # 12 significant digits drop the rounding error of a formula's result.
+        return f"{value:.12g}"
+    text = " ".join(unicodedata.normalize("NFKC", str(value)).split())
+    # Pasted text brings zero-width and control characters.
+    return text if text.isprintable() else "".join(filter(str.isprintable, text)).strip()
 
 
 def collect_rows(records: Iterable[tuple[int, Sequence[object]]]) -> Iterator[Row]:
     for line_number, values in records:
-        if any(values) and any(cells := list(map(format_cell, values[:MAX_COLUMN_COUNT]))):
+        if not any(values):
+            continue
+        cells = ["" if value is None else format_cell(value) for value in values[:MAX_COLUMN_COUNT]]
+        if any(cells):
             yield Row(line_number, cells)
 
 
@@ -111,7 +115,7 @@ def read_workbook(content: bytes) -> list[Sheet]:
                 records = worksheet.iter_rows(
                     max_row=EXCEL_ROW_COUNT, max_col=MAX_COLUMN_COUNT, values_only=True
                 )
-                rows = collect_rows(enumerate(islice(records, EXCEL_ROW_COUNT), start=1))
+                rows = collect_rows(enumerate(records, start=1))
                 sheets.append(limit_rows(rows, sum(map(len, sheets))))
     return sheets
 

@@ -2,6 +2,7 @@
 
 import re
 from decimal import Decimal
+from functools import lru_cache
 
 from pegwise.catalogue.models import Genre
 from pegwise.catalogue.search_text import normalize_search_text
@@ -97,6 +98,7 @@ def parse_flag(text: str) -> bool | None:
     raise RowError(RejectionReason.FLAG_INVALID, f"{text[:40]!r} is not yes, no or a count")
 
 
+@lru_cache(maxsize=64)
 def detect_genre(text: str) -> Genre | None:
     # "Rum cask" names what the cask held before, not the drink.
     words = re.sub(r"\w+ (casks?|barrels?|finish(ed)?)\b", "", normalize_search_text(text))

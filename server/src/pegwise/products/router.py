@@ -1,9 +1,9 @@
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Query
 
 from pegwise.auth.dependencies import Admin
+from pegwise.catalogue.router import ProductIdPath
 from pegwise.core.schemas import Page
 from pegwise.core.unit_of_work import Unit
 from pegwise.products import service
@@ -11,8 +11,6 @@ from pegwise.products.listing import fetch_product_page
 from pegwise.products.schemas import ProductFilter, ProductInput, ProductRecord
 
 router = APIRouter(prefix="/admin/products", tags=["products"])
-
-ProductIdPath = Annotated[UUID, Path(alias="productId")]
 
 
 @router.get("")

@@ -10,6 +10,7 @@ from pegwise.catalogue.search_text import normalize_search_text
 from pegwise.catalogue.versions import mark_catalogues_changed
 from pegwise.core.errors import NotFoundError, ProblemError
 from pegwise.core.unit_of_work import UnitOfWork
+from pegwise.imports.values import split_volume
 from pegwise.products.schemas import ProductInput
 from pegwise.stock.locks import lock_stores
 from pegwise.stores.models import Store
@@ -18,6 +19,11 @@ from pegwise.stores.models import Store
 class ProductExistsError(ProblemError):
     status = 409
     code = "product_exists"
+
+
+class ProductNameHasSizeError(ProblemError):
+    status = 422
+    code = "product_name_has_size"
 
 
 async def load_product(session: AsyncSession, product_id: UUID) -> Product:
@@ -32,6 +38,9 @@ def describe_product(product: Product) -> str:
 
 
 async def save_product(session: AsyncSession, product: Product, values: ProductInput) -> None:
+    # An import removes such a size from the name, so it would never match this product.
+    if name_volume := split_volume(values.name)[1]:
+        raise ProductNameHasSizeError(f"name ends with {name_volume!r}; give it as volumeMl only.")
     product.name = values.name
     product.search_name = normalize_search_text(values.name)
     product.genre = values.genre

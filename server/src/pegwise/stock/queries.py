@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -9,26 +10,15 @@ from pegwise.stock.schemas import StockEntry, StockFilter, StockPage
 from pegwise.stores.service import load_store
 
 
-def select_store_stock(store_id: UUID) -> Select[StockItem, Product]:
-    return select(StockItem, Product).join(Product).where(StockItem.store_id == store_id)
-
-
-def create_stock_entry(item: StockItem, product: Product) -> StockEntry:
-    return StockEntry(
-        product_id=product.id,
-        name=product.name,
-        genre=product.genre,
-        volume_ml=product.volume_ml,
-        price_paise=item.price_paise,
-        in_stock=item.in_stock,
-        updated_at=item.updated_at,
-        version=item.version,
-    )
+def select_store_stock(store_id: UUID) -> Select[*tuple[Any, ...]]:
+    """Select columns, not entities, which for a whole list are several times slower."""
+    columns = (StockItem.__table__, Product.name, Product.genre, Product.volume_ml)
+    return select(*columns).join(Product).where(StockItem.store_id == store_id)
 
 
 async def load_stock_entries(session: AsyncSession, store_id: UUID) -> list[StockEntry]:
     statement = select_store_stock(store_id).order_by(Product.compact_name, Product.volume_ml)
-    return [create_stock_entry(item, product) for item, product in await session.execute(statement)]
+    return [StockEntry.model_validate(row) for row in await session.execute(statement)]
 
 
 async def fetch_stock_page(
@@ -39,7 +29,7 @@ async def fetch_stock_page(
     if stock_filter.in_stock is not None:
         statement = statement.where(StockItem.in_stock == stock_filter.in_stock)
     rows = await session.execute(apply_product_filter(statement, stock_filter))
-    entries = [create_stock_entry(item, product) for item, product in rows]
+    entries = [StockEntry.model_validate(row) for row in rows]
     items, next_cursor = split_page(entries, stock_filter.limit, lambda entry: entry.product_id)
     counts = await session.execute(
         select(func.count(), func.count().filter(StockItem.in_stock)).where(

@@ -5,10 +5,10 @@ from sqlalchemy import select
 
 from pegwise.auth.dependencies import StoreIdPath, StoreOperator
 from pegwise.catalogue.models import Product, StockItem
+from pegwise.catalogue.router import ProductIdPath
 from pegwise.core.schemas import Page
 from pegwise.core.unit_of_work import Unit
 from pegwise.products.listing import fetch_product_page
-from pegwise.products.router import ProductIdPath
 from pegwise.products.schemas import ProductFilter, ProductRecord
 from pegwise.stock import service
 from pegwise.stock.queries import fetch_stock_page

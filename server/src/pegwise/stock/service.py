@@ -6,14 +6,13 @@ from uuid import UUID
 from sqlalchemy import update
 
 from pegwise.audit.service import record_audit_entry
-from pegwise.catalogue.models import StockItem
+from pegwise.catalogue.models import Product, StockItem
 from pegwise.catalogue.versions import mark_catalogues_changed
 from pegwise.core.money import format_rupees
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.products.service import describe_product, load_product
 from pegwise.stock.errors import PriceChangeUnconfirmedError, StockVersionStaleError
 from pegwise.stock.locks import lock_store
-from pegwise.stock.queries import create_stock_entry
 from pegwise.stock.schemas import StockEdit, StockEntry
 from pegwise.stores.models import Store
 
@@ -26,6 +25,19 @@ def is_large_price_change(previous_paise: int, price_paise: int) -> bool:
 
 def describe_stock_item(item: StockItem) -> str:
     return f"{format_rupees(item.price_paise)}, {'in stock' if item.in_stock else 'out of stock'}"
+
+
+def create_stock_entry(item: StockItem, product: Product) -> StockEntry:
+    return StockEntry(
+        product_id=product.id,
+        name=product.name,
+        genre=product.genre,
+        volume_ml=product.volume_ml,
+        price_paise=item.price_paise,
+        in_stock=item.in_stock,
+        updated_at=item.updated_at,
+        version=item.version,
+    )
 
 
 def check_stock_edit(item: StockItem | None, edit: StockEdit) -> None:
@@ -85,7 +97,7 @@ async def confirm_stock(unit: UnitOfWork, actor_id: UUID, store_id: UUID) -> Non
 async def mark_out_of_stock(
     unit: UnitOfWork, store_id: UUID, product_ids: Collection[UUID]
 ) -> None:
-    """Leave `stock_confirmed_at` as it is: a missing item says nothing good about the others."""
+    """Leave `stock_confirmed_at` as it is: staff have not checked the other items."""
     await mark_catalogues_changed(unit.session, [store_id])
     await unit.session.execute(
         update(StockItem)
