@@ -89,6 +89,7 @@ def test_repeated_row_is_accepted_once():
         ("Kite Beer,650,1,040", "extra_cells"),
         (",650,160", "name_missing"),
         ("---,650,160", "name_invalid"),
+        ("Grand Total,750,840", "name_invalid"),
         ("Kite Beer,,160", "volume_missing"),
         ("Kite Beer 330ml,650,160", "volume_invalid"),
         ("Kite Beer,650", "price_missing"),

@@ -10,7 +10,7 @@ from typing import Annotated
 
 import typer
 from pydantic import TypeAdapter
-from sqlalchemy import Text, cast, or_, text
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pegwise.areas.service import load_area, load_areas_with_boundaries
@@ -23,7 +23,8 @@ from pegwise.imports.price_import import ImportCounts, apply_price_list
 from pegwise.imports.price_list import PriceRow, parse_price_list, read_price_table
 from pegwise.imports.store_import import apply_store_list, create_daily_hours
 from pegwise.imports.store_list import parse_store_list
-from pegwise.stock.locks import lock_stores
+from pegwise.operations.commands import resolve_store
+from pegwise.stock.locks import lock_store, lock_stores
 from pegwise.stores.models import Store, StoredHours
 from pegwise.stores.schedule import TimeOfDay
 
@@ -101,12 +102,7 @@ async def lock_target_stores(
     session: AsyncSession, store: str | None, area_names: Sequence[str]
 ) -> Sequence[Store]:
     if store:
-        stores = await lock_stores(
-            session, or_(cast(Store.id, Text) == store.lower(), Store.licence_number == store)
-        )
-        if len(stores) != 1:
-            raise NotFoundError(f"--store {store!r} matches {len(stores)} stores, not one.")
-        return stores
+        return [await lock_store(session, (await resolve_store(session, store)).id)]
     area_ids = [(await load_area(session, name.lower())).id for name in area_names]
     stores = await lock_stores(session, Store.area_id.in_(area_ids))
     if not stores:
@@ -160,7 +156,7 @@ async def write_prices(
 @commands.command("import-prices")
 def import_prices(
     file: InputFile,
-    store: Annotated[str | None, typer.Option(help="The id or number of one store.")] = None,
+    store: Annotated[str | None, typer.Option(help="One store: its id, number or name.")] = None,
     area: Annotated[
         list[str] | None, typer.Option(help="Write to every store of this area. Repeatable.")
     ] = None,

@@ -15,6 +15,7 @@ from pegwise.products.keys import ProductKey, compute_product_key
 from pegwise.products.schemas import MAX_NAME_LENGTH
 
 MAX_LISTED_CONFLICT_COUNT = 5
+TOTAL_PATTERN = re.compile(r"(grand|sub|net)?[ -]?totals?\W*", re.IGNORECASE)
 NOT_RETAIL_WORDS = "warehouse|wholesale|case|cost|purchase|landed|paise|discount|list|date"
 PRICE_FIELDS = {
     "name": FieldSpec(
@@ -75,6 +76,8 @@ def parse_name_and_volume(name_cell: str, volume_cell: str) -> tuple[str, int]:
             RejectionReason.NAME_INVALID,
             f"the name needs a letter or digit, and at most {MAX_NAME_LENGTH} characters",
         )
+    if TOTAL_PATTERN.fullmatch(name):
+        raise RowError(RejectionReason.NAME_INVALID, "the row is a total, not a drink")
     name, name_volume = split_volume(name)
     volume_ml = parse_volume(volume_cell or name_volume)
     if name_volume and parse_volume(name_volume) != volume_ml:
