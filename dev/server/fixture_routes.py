@@ -2,6 +2,7 @@
 
 import secrets
 from datetime import timedelta
+from functools import partial
 from typing import Literal
 from uuid import UUID
 
@@ -11,6 +12,7 @@ from sqlalchemy import DateTime, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from dev.server.accounts import AccountDraft, create_account
+from dev.server.worker import request_sweep
 from pegwise.areas.service import load_area
 from pegwise.auth.schemas import SignInResult, UserView
 from pegwise.auth.sessions import create_session_token
@@ -21,14 +23,18 @@ from pegwise.core.errors import NotFoundError
 from pegwise.core.schemas import ApiModel
 from pegwise.core.unit_of_work import Unit, UnitOfWork
 from pegwise.gifts.models import Gift
+from pegwise.gifts.tasks import expire_due_gifts
 from pegwise.orders.models import Order
+from pegwise.orders.tasks import expire_due_orders
 from pegwise.scanpay.qr import format_qr_text
 from pegwise.stores.models import Store
 from pegwise.stores.schedule import WeeklyInterval
 from pegwise.topups.models import TopUp
+from pegwise.topups.tasks import poll_pending_top_ups
 from pegwise.wallet.models import WalletTransaction
 
 MODELS: dict[str, type[Base]] = {"orders": Order, "gifts": Gift, "topups": TopUp}
+SWEEPS = {"orders": expire_due_orders, "gifts": expire_due_gifts, "topups": poll_pending_top_ups}
 
 router = APIRouter()
 
@@ -123,7 +129,7 @@ async def create_stocked_store(unit: Unit, draft: StoreDraft) -> CreatedStore:
 async def backdate_row(
     unit: Unit, collection: Literal["orders", "gifts", "topups"], row_id: UUID, request: Backdating
 ) -> None:
-    """Move every timestamp of the row into the past, so that the worker finds it due."""
+    """Move every timestamp of the row into the past, and have the worker run its sweep now."""
     offset = timedelta(hours=request.hours)
     table = Base.metadata.tables[MODELS[collection].__tablename__]
     timestamps = [column for column in table.columns if isinstance(column.type, DateTime)]
@@ -140,3 +146,4 @@ async def backdate_row(
         .where(WalletTransaction.ref == row_id)
         .values(created_at=WalletTransaction.created_at - offset)
     )
+    unit.after_commit_jobs.append(partial(request_sweep, SWEEPS[collection]))

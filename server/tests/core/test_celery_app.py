@@ -17,7 +17,7 @@ async def test_failed_sweep_is_logged_without_its_message(resources, monkeypatch
     app = celery_app.create_celery_app(resources.settings, create_resources)
     caplog.handler.setFormatter(JsonFormatter())
 
-    await asyncio.to_thread(app.tasks["pegwise.run_sweep"], "expire_codes")
+    await asyncio.to_thread(app.tasks[celery_app.SWEEP_TASK_NAME], "expire_codes")
 
     assert json.loads(caplog.text)["message"] == "Sweep expire_codes failed."
     assert "K7M4QX" not in caplog.text

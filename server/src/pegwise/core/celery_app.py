@@ -15,6 +15,8 @@ from pegwise.core.sweeps import Sweep
 
 logger = logging.getLogger(__name__)
 
+SWEEP_TASK_NAME = "pegwise.run_sweep"
+
 
 def create_celery_app(
     settings: Settings, resources_factory: Callable[[Settings], Resources]
@@ -36,7 +38,7 @@ def create_celery_app(
         finally:
             await resources.close()
 
-    @app.task(name="pegwise.run_sweep")
+    @app.task(name=SWEEP_TASK_NAME)
     def run_sweep(name: str) -> None:
         request_id_variable.set(secrets.token_hex(8))
         try:
