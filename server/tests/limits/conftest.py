@@ -1,5 +1,9 @@
 import pytest
 
+from tests.support.shop import recipient, shop
+
+__all__ = ["recipient", "shop"]
+
 
 @pytest.fixture
 async def store(factory):

@@ -7,6 +7,7 @@ from tests.support.payments import (
     post_scan_payment,
     post_top_up,
 )
+from tests.support.shop import BALANCE_PAISE
 
 
 async def test_exclusion_stops_payments(client, store, customer):
@@ -37,3 +38,18 @@ async def test_payments_resume_when_the_exclusion_ends(client, clock, store, cus
     clock.advance(days=7)
 
     assert (await post_scan_payment(client, customer, store, 100)).status_code == 201
+
+
+async def test_exclusion_declines_open_gifts(client, factory, shop, recipient):
+    await shop.send_gift(recipient)
+
+    await post_exclusion(client, recipient, 7)
+
+    assert await factory.get_balance(shop.customer) == BALANCE_PAISE
+
+
+async def test_exclusion_stops_an_order_whose_code_was_sent_before(client, shop):
+    request = await shop.build_order_request()
+    await post_exclusion(client, shop.customer, 7)
+
+    assert get_refusal(await shop.post("/orders", request)) == (403, "self_excluded")

@@ -66,7 +66,8 @@ async def build_statement_csv(unit: UnitOfWork, query: StatementFilter) -> str:
             f"More than {MAX_EXPORT_ROWS} statements match; narrow fromDay and toDay."
         )
     output = io.StringIO()
-    writer = csv.writer(output)
+    # Quoted, so that a spreadsheet that splits on ";" finds no formula inside a name.
+    writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
     writer.writerow(EXPORT_HEADER)
     writer.writerows(
         (

@@ -1,0 +1,3 @@
+from tests.support.shop import recipient, shop
+
+__all__ = ["recipient", "shop"]
