@@ -42,7 +42,7 @@ def has_open(purchases):
 
 
 def select_purchase(purchases, index):
-    """Index 0 is the newest open one, so that most steps move money and some repeat a transition."""
+    """Index 0 is the newest open purchase; a higher one can be closed and repeat a transition."""
     ordered = sorted(purchases, key=lambda purchase: purchase.is_open)
     return ordered[-1 - index % len(ordered)]
 
