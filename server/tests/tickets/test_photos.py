@@ -83,6 +83,18 @@ async def test_orientation_is_applied_to_the_pixels(store_photo):
     assert Image.open(BytesIO(stored)).size == (20, 40)
 
 
+async def test_photo_with_a_malformed_exif_tag_is_accepted(store_photo):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Artist] = "text"
+    # Renumbering the tag gives the rational XResolution (0x011A) the text of Artist (0x013B).
+    malformed_exif = exif.tobytes().replace(b"\x01\x3b", b"\x01\x1a")
+
+    stored = await store_photo(create_image(size=(40, 20), exif=malformed_exif))
+
+    assert Image.open(BytesIO(stored)).size == (20, 40)
+
+
 async def test_metadata_is_stripped(store_photo):
     exif = Image.Exif()
     exif[ExifTags.Base.Artist] = "private"

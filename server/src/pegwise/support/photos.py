@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from io import BytesIO
 
 from fastapi import UploadFile
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from pegwise.support.errors import PhotoNotAnImageError, PhotoTooLargeError, TooManyPhotosError
 
@@ -17,6 +17,14 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 88
 
 
+def apply_orientation(image: Image.Image) -> None:
+    # exif_transpose serialises the remaining tags again, and fails on a malformed one.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
+
+
 def decode_photo(content: bytes) -> Image.Image:
     """Return the upright, downscaled image. The pixel count is checked before decoding."""
     try:
@@ -24,11 +32,12 @@ def decode_photo(content: bytes) -> Image.Image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         image.thumbnail(STORED_SIZE_LIMIT)
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        apply_orientation(image)
+        return image.convert("RGBA")
     except Image.DecompressionBombError as error:
         raise PhotoTooLargeError(f"A photo has more than {MAX_PIXEL_COUNT} pixels.") from error
-    # Pillow reports a damaged PNG chunk or EXIF block as SyntaxError.
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow reports a damaged PNG chunk as SyntaxError, and an empty EXIF value as IndexError.
+    except (OSError, SyntaxError, IndexError, ValueError) as error:
         raise PhotoNotAnImageError("A photo is not a valid JPEG, PNG or WebP image.") from error
 
 
