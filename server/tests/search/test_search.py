@@ -1,6 +1,7 @@
 import pytest
 
 from pegwise.catalogue.models import Genre
+from pegwise.search.schemas import SearchPage
 from tests.support.assertions import get_refusal
 from tests.support.browsing import get_in_chennai, get_names
 
@@ -53,6 +54,12 @@ async def test_age_statement_ranks_first(search, factory):
         await factory.create_stock_item(store, product)
 
     assert get_names(await search("chivas 18"))[0] == "Chivas Regal Aged 18 Years"
+
+
+async def test_page_has_exactly_the_declared_fields(search):
+    page = await search("old monk rum 750")
+
+    assert page == SearchPage.model_validate(page).model_dump(mode="json")
 
 
 async def test_size_in_the_query_is_a_filter(search):

@@ -1,10 +1,12 @@
 """Bearer tokens and the revocable sessions that they name."""
 
 from datetime import date, timedelta
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select
 
 from pegwise.auth.models import Role, User, UserSession
@@ -33,8 +35,20 @@ SESSION_USER_STATEMENT = (
 )
 
 
-def load_token_key(unit: UnitOfWork) -> jwt.Key:
-    return jwt.Key.load(unit.resources.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+def load_token_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+@lru_cache(maxsize=10_000)
+def decode_session_id(token: str, secret_key: SecretStr) -> UUID:
+    """Memoized: the result never changes, because expiry and revocation are in the database."""
+    try:
+        claims = jwt.decode(
+            token, load_token_key(secret_key), [TOKEN_ALGORITHM], options={"require": ["sid"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("The bearer token is not valid.") from error
+    return UUID(claims["sid"])
 
 
 def create_session_token(unit: UnitOfWork, user_id: UUID) -> str:
@@ -42,22 +56,18 @@ def create_session_token(unit: UnitOfWork, user_id: UUID) -> str:
         id=uuid4(), user_id=user_id, created_at=unit.now, expires_at=unit.now + SESSION_LIFETIME
     )
     unit.session.add(user_session)
-    return jwt.encode({"sid": str(user_session.id)}, load_token_key(unit), TOKEN_ALGORITHM)
+    key = load_token_key(unit.resources.settings.secret_key)
+    return jwt.encode({"sid": str(user_session.id)}, key, TOKEN_ALGORITHM)
 
 
 async def authenticate_token(unit: UnitOfWork, token: str) -> AuthenticatedUser:
     """Read the role and store from the database, so that a change applies at once."""
-    try:
-        claims = jwt.decode(
-            token, load_token_key(unit), [TOKEN_ALGORITHM], options={"require": ["sid"]}
-        )
-    except jwt.InvalidTokenError as error:
-        raise UnauthenticatedError("The bearer token is not valid.") from error
-    parameters = {"session_id": UUID(claims["sid"]), "now": unit.now}
-    row = (await unit.session.execute(SESSION_USER_STATEMENT, parameters)).first()
-    if row is None:
+    session_id = decode_session_id(token, unit.resources.settings.secret_key)
+    parameters = {"session_id": session_id, "now": unit.now}
+    rows = await unit.fetch_rows(SESSION_USER_STATEMENT, parameters)
+    if not rows:
         raise UnauthenticatedError("The session has expired or was revoked.")
-    return AuthenticatedUser._make(row)
+    return AuthenticatedUser._make(rows[0])
 
 
 async def revoke_session(unit: UnitOfWork, user: AuthenticatedUser) -> None:

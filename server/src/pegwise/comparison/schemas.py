@@ -4,11 +4,9 @@ from pydantic import Field, field_validator
 
 from pegwise.areas.schemas import OptionalCoordinates
 from pegwise.core.schemas import ApiModel
+from pegwise.orders.schemas import MAX_LINE_COUNT, MAX_LINE_QUANTITY
 from pegwise.stores.browsing import AreaParameters
 from pegwise.stores.summary import StoreSummary
-
-MAX_LINE_COUNT = 20
-MAX_LINE_QUANTITY = 12
 
 
 class ComparisonLine(ApiModel):

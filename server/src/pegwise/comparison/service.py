@@ -44,7 +44,7 @@ RANK = func.row_number().over(
 RANKED_STORES = (
     select(Store.id, STORE_TOTALS.c.line_count, RANK.label("rank"))
     .join(STORE_TOTALS, STORE_TOTALS.c.store_id == Store.id)
-    .where(Store.affiliated)
+    .where(Store.area_id == bindparam("area_id"), Store.affiliated)
     .subquery()
 )
 CANDIDATES_STATEMENT = (

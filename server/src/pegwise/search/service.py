@@ -21,7 +21,7 @@ from sqlalchemy import (
 from pegwise.catalogue.availability import IN_STOCK_IN_AREA
 from pegwise.catalogue.models import Product, StockItem
 from pegwise.core.unit_of_work import UnitOfWork
-from pegwise.search.schemas import SearchPage, SearchParameters, SearchResult
+from pegwise.search.schemas import SearchParameters
 from pegwise.search.terms import SearchTerms, parse_search_terms
 
 # Lower scores, down to `core.database.MIN_WORD_SIMILARITY`, are only close matches.
@@ -117,11 +117,16 @@ def build_search_statement(
     store_count = select(func.count()).where(
         IN_STOCK_IN_AREA, StockItem.product_id == page.c.product_id
     )
-    return select(page, store_count.scalar_subquery().label("store_count")).order_by(page.c.rank)
+    return select(
+        *page.c["product_id", "name", "genre", "volume_ml", "lowest_price_paise"],
+        store_count.scalar_subquery(),
+        page.c.score,
+        page.c.total,
+    ).order_by(page.c.rank)
 
 
 async def fetch_matches(
-    unit: UnitOfWork, terms: SearchTerms, area_id: str, offset: int, limit: int
+    unit: UnitOfWork, terms: SearchTerms, query: SearchParameters
 ) -> Sequence[Row[*tuple[Any, ...]]]:
     statement = build_search_statement(
         has_text=bool(terms.text),
@@ -132,9 +137,9 @@ async def fetch_matches(
         **terms._asdict(),
         "compact_text": terms.text.replace(" ", ""),
         "numbers": [word for word in terms.text.split() if word.isdigit()],
-        "area_id": area_id,
-        "offset": offset,
-        "limit": limit,
+        "area_id": query.area_id,
+        "offset": query.offset,
+        "limit": query.limit,
     }
     return await unit.fetch_rows(statement, parameters)
 
@@ -149,20 +154,33 @@ def list_attempts(query: SearchParameters) -> list[SearchTerms]:
     return list(dict.fromkeys([terms, *relaxed_terms]))
 
 
-async def search_products(unit: UnitOfWork, query: SearchParameters) -> SearchPage:
+def build_result_document(row: Sequence[Any]) -> dict[str, Any]:
+    product_id, name, genre, volume_ml, lowest_price_paise, store_count = row[:6]
+    return {
+        "productId": str(product_id),
+        "name": name,
+        "genre": genre,
+        "volumeMl": volume_ml,
+        "storeCount": store_count,
+        "lowestPricePaise": lowest_price_paise,
+    }
+
+
+async def search_products(unit: UnitOfWork, query: SearchParameters) -> dict[str, Any]:
+    """Return the JSON form of SearchPage for the first attempt that finds a product."""
     attempts = list_attempts(query)
-    for attempt_index, terms in enumerate(attempts):
-        rows = await fetch_matches(unit, terms, query.area_id, query.offset, query.limit)
-        if rows:
-            return SearchPage(
-                items=[SearchResult.model_validate(row) for row in rows],
-                next_cursor=query.get_next_cursor(rows[0].total),
-                total=rows[0].total,
-                genre=terms.genre,
-                volume_ml=terms.volume_ml,
-                close_matches=attempt_index > 0 or rows[0].score < GOOD_MATCH_SCORE,
-            )
-    terms = attempts[0]
-    return SearchPage(
-        items=[], total=0, genre=terms.genre, volume_ml=terms.volume_ml, close_matches=False
-    )
+    for terms in attempts:
+        if rows := await fetch_matches(unit, terms, query):
+            total = rows[0].total
+            close_matches = terms != attempts[0] or rows[0].score < GOOD_MATCH_SCORE
+            break
+    else:
+        terms, total, close_matches = attempts[0], 0, False
+    return {
+        "items": [build_result_document(row) for row in rows],
+        "nextCursor": query.get_next_cursor(total),
+        "total": total,
+        "genre": terms.genre,
+        "volumeMl": terms.volume_ml,
+        "closeMatches": close_matches,
+    }

@@ -1,10 +1,12 @@
 """What the routes that browse an area share: the access check, paging and the response."""
 
+from collections.abc import Sequence
+from datetime import datetime
 from typing import Any, Generic
 
 import orjson
 from fastapi import Response
-from pydantic import Field
+from pydantic import ConfigDict, Field
 from sqlalchemy import bindparam, select
 
 from pegwise.areas.age import check_age
@@ -26,6 +28,9 @@ class AreaParameters(ApiModel):
 class OffsetPageParameters(ApiModel):
     """Paging of a list whose order is computed per request. The cursor is a row offset."""
 
+    # FastAPI would otherwise look up each query parameter under two names.
+    model_config = ConfigDict(validate_by_name=False)
+
     cursor: str | None = Field(default=None, pattern=r"^[0-9]{1,6}$")
     limit: int = Field(default=30, ge=1, le=MAX_PAGE_SIZE)
 
@@ -43,15 +48,22 @@ class CountedPage(Page[ItemT], Generic[ItemT]):
     total: int
 
 
+def check_area_rules(
+    rows: Sequence[Sequence[Any]], user: AuthenticatedUser, area_id: str, now: datetime
+) -> None:
+    """Check the result of a statement that begins with the columns of AREA_RULES_STATEMENT."""
+    if not rows:
+        raise NotFoundError(f"No area has areaId {area_id!r}.")
+    active, min_age = rows[0][:2]
+    check_age(user.dob, min_age, now)
+    if not active:
+        raise AreaInactiveError(f"Area {area_id!r} is turned off and cannot be browsed.")
+
+
 async def check_area_browsable(unit: UnitOfWork, user: AuthenticatedUser, area_id: str) -> None:
     """Refuse an unknown or inactive area, and a user below its minimum age."""
     rows = await unit.fetch_rows(AREA_RULES_STATEMENT, {"area_id": area_id})
-    if not rows:
-        raise NotFoundError(f"No area has areaId {area_id!r}.")
-    active, min_age = rows[0]
-    check_age(user.dob, min_age, unit.now)
-    if not active:
-        raise AreaInactiveError(f"Area {area_id!r} is turned off and cannot be browsed.")
+    check_area_rules(rows, user, area_id, unit.now)
 
 
 def create_json_response(document: dict[str, Any]) -> Response:

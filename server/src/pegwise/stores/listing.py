@@ -5,10 +5,12 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, select
+from sqlalchemy import ARRAY, Select, Uuid, and_, any_, bindparam, func, select
 
-from pegwise.areas.models import Closure
+from pegwise.areas.models import Area, Closure
+from pegwise.auth.sessions import AuthenticatedUser
 from pegwise.core.unit_of_work import UnitOfWork
+from pegwise.stores.browsing import AREA_RULES_STATEMENT, check_area_rules
 from pegwise.stores.distance import DISTANCE_METERS
 from pegwise.stores.models import Store
 from pegwise.stores.schemas import StoreListParameters
@@ -24,11 +26,14 @@ from pegwise.stores.summary import (
 
 IN_AREA = Store.area_id == bindparam("area_id")
 
-SCHEDULES_STATEMENT = select(Store.id, HOURS_JSON, CLOSURES_JSON).where(IN_AREA)
+SCHEDULES = select(Store.id, HOURS_JSON, CLOSURES_JSON).where(IN_AREA).subquery()
+SCHEDULES_STATEMENT = select(
+    SCHEDULES.c.hours_json, SCHEDULES.c.closures_json, func.array_agg(SCHEDULES.c.id)
+).group_by(SCHEDULES.c.hours_json, SCHEDULES.c.closures_json)
 PINS_STATEMENT = select(Store.id, Store.lat, Store.lng, Store.affiliated).where(IN_AREA)
-AREA_CLOSURES_STATEMENT = (
-    select(Closure.id, Closure.starts_at, Closure.ends_at, Closure.reason)
-    .where(Closure.area_id == bindparam("area_id"), Closure.ends_at > bindparam("now"))
+RULES_AND_CLOSURES_STATEMENT = (
+    AREA_RULES_STATEMENT.add_columns(Closure.id, Closure.starts_at, Closure.ends_at, Closure.reason)
+    .outerjoin(Closure, and_(Closure.area_id == Area.id, Closure.ends_at > bindparam("now")))
     .order_by(Closure.starts_at)
 )
 
@@ -63,34 +68,27 @@ def build_page_statement(
 async def find_open_store_ids(unit: UnitOfWork, area_id: str) -> list[UUID]:
     rows = await unit.fetch_rows(SCHEDULES_STATEMENT, {"area_id": area_id, "now": unit.now})
     start = get_schedule_start(unit.now)
-    return [
-        store_id
-        for store_id, hours_json, closures_json in rows
-        if any(
-            datetime.fromisoformat(interval["opensAt"])
-            <= unit.now
-            < datetime.fromisoformat(interval["closesAt"])
-            for interval in list_open_intervals(hours_json, closures_json, start)[:2]
-        )
-    ]
+    open_store_ids = []
+    for hours_json, closures_json, store_ids in rows:
+        intervals = list_open_intervals(hours_json, closures_json, start)
+        # Intervals are clipped to `start`, so an open store's first interval begins there.
+        if intervals and datetime.fromisoformat(intervals[0]["opensAt"]) == start:
+            open_store_ids += store_ids
+    return open_store_ids
 
 
-async def load_area_closures(unit: UnitOfWork, area_id: str) -> list[dict[str, Any]]:
-    rows = await unit.fetch_rows(AREA_CLOSURES_STATEMENT, {"area_id": area_id, "now": unit.now})
-    return [
-        {"id": str(closure_id), "startsAt": starts_at, "endsAt": ends_at, "reason": reason}
-        for closure_id, starts_at, ends_at, reason in rows
-    ]
-
-
-async def load_store_page(unit: UnitOfWork, query: StoreListParameters) -> dict[str, Any]:
-    """Return the JSON form of StorePage."""
+async def load_store_page(
+    unit: UnitOfWork, user: AuthenticatedUser, query: StoreListParameters
+) -> dict[str, Any]:
+    """Return the JSON form of StorePage, if `user` may browse the area."""
     parameters = {
         "area_id": query.area_id,
         "offset": query.offset,
         "limit": query.limit,
         **get_summary_parameters(unit, query.point),
     }
+    area_rows = await unit.fetch_rows(RULES_AND_CLOSURES_STATEMENT, parameters)
+    check_area_rules(area_rows, user, query.area_id, unit.now)
     if query.open_now:
         parameters["open_store_ids"] = await find_open_store_ids(unit, query.area_id)
     statement = build_page_statement(
@@ -103,7 +101,11 @@ async def load_store_page(unit: UnitOfWork, query: StoreListParameters) -> dict[
         "items": [build_store_document(row, start) for row in rows],
         "nextCursor": query.get_next_cursor(total),
         "total": total,
-        "closures": await load_area_closures(unit, query.area_id),
+        "closures": [
+            {"id": str(closure_id), "startsAt": starts_at, "endsAt": ends_at, "reason": reason}
+            for *_, closure_id, starts_at, ends_at, reason in area_rows
+            if closure_id
+        ],
     }
 
 

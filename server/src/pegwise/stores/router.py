@@ -22,8 +22,7 @@ async def list_stores(
     unit: Unit, user: CurrentUser, query: Annotated[StoreListParameters, Query()]
 ) -> Response:
     """List an area's stores, nearest first or by name without a point, and its closures."""
-    await check_area_browsable(unit, user, query.area_id)
-    return create_json_response(await load_store_page(unit, query))
+    return create_json_response(await load_store_page(unit, user, query))
 
 
 @router.get("/store-pins", response_model=Page[StorePin])
