@@ -8,6 +8,7 @@ from tests.support.browsing import get_in_chennai, get_names
 PRODUCTS = [
     ("Old Monk Deluxe Rum", Genre.RUM, 180),
     ("Old Monk Deluxe Rum", Genre.RUM, 750),
+    ("Old Marina", Genre.BRANDY, 750),
     ("Bacardí Limón", Genre.RUM, 750),
     ("Kingfisher Strong", Genre.BEER, 650),
     ("Black & White", Genre.WHISKY, 750),
@@ -32,6 +33,7 @@ async def search(client, factory):
     ("query", "expected_name"),
     [
         ("oldmonk", "Old Monk Deluxe Rum"),
+        ("old mnok", "Old Monk Deluxe Rum"),
         ("kingfishr", "Kingfisher Strong"),
         ("king fisher", "Kingfisher Strong"),
         ("black n white", "Black & White"),

@@ -40,8 +40,11 @@ class UnitOfWork:
 async def open_unit_of_work(
     resources: Resources, *, autocommit: bool = False
 ) -> AsyncIterator[UnitOfWork]:
-    engine = resources.autocommit_engine if autocommit else resources.engine
-    async with AsyncSession(engine, expire_on_commit=False) as session:
+    # An option of the session, because a derived engine dispatches events on every statement.
+    options = {"isolation_level": "AUTOCOMMIT"} if autocommit else {}
+    async with AsyncSession(
+        resources.engine, expire_on_commit=False, execution_options=options
+    ) as session:
         unit = UnitOfWork(resources, session, resources.clock())
         try:
             yield unit

@@ -6,6 +6,7 @@ from typing import Any
 
 from sqlalchemy import (
     ARRAY,
+    CTE,
     ColumnElement,
     Row,
     Select,
@@ -26,6 +27,8 @@ from pegwise.search.terms import SearchTerms, parse_search_terms
 
 # Lower scores, down to `core.database.MIN_WORD_SIMILARITY`, are only close matches.
 GOOD_MATCH_SCORE = 0.5
+# Products below this share of the best score are left out: "old monk" does not list "Old Marina".
+MIN_SHARE_OF_BEST_SCORE = 0.75
 
 TEXT = bindparam("text", type_=Text)
 COMPACT_TEXT = bindparam("compact_text", type_=Text)
@@ -84,6 +87,19 @@ def build_matches_statement(
     )
 
 
+def build_text_order(matches: CTE) -> list[ColumnElement[Any]]:
+    name_words = func.string_to_array(matches.c.search_name, " ")
+    name_prefix = func.left(matches.c.compact_name, func.length(COMPACT_TEXT))
+    return [
+        # A number such as an age statement counts even if other words separate it from the brand.
+        name_words.bool_op("@>")(NUMBERS).desc(),
+        matches.c.score.desc(),
+        # Among equal scores, names that start with the query's letters, even if two are swapped.
+        func.length(func.translate(COMPACT_TEXT, name_prefix, "")),
+        func.similarity(COMPACT_TEXT, name_prefix).desc(),
+    ]
+
+
 @cache
 def build_search_statement(
     *, has_text: bool, has_genre: bool, has_size: bool
@@ -92,22 +108,20 @@ def build_search_statement(
         has_text=has_text, has_genre=has_genre, has_size=has_size
     ).cte("matches")
     best_score = select(func.max(matches.c.score)).correlate(None).scalar_subquery()
-    order: list[ColumnElement[Any]] = [matches.c.compact_name, matches.c.volume_ml]
-    if has_text:
-        # Among equal scores, names that start with the query come first.
-        prefix_score = func.similarity(
-            COMPACT_TEXT, func.left(matches.c.compact_name, func.length(COMPACT_TEXT))
-        )
-        # A number such as an age statement counts even if other words separate it from the brand.
-        has_numbers = func.string_to_array(matches.c.search_name, " ").bool_op("@>")(NUMBERS)
-        order = [has_numbers.desc(), matches.c.score.desc(), prefix_score.desc(), *order]
+    order = [
+        *(build_text_order(matches) if has_text else []),
+        *matches.c["compact_name", "volume_ml"],
+    ]
     page = (
         select(
             matches,
             func.row_number().over(order_by=order).label("rank"),
             func.count().over().label("total"),
         )
-        .where(or_(matches.c.score >= GOOD_MATCH_SCORE, best_score < GOOD_MATCH_SCORE))
+        .where(
+            matches.c.score >= best_score * MIN_SHARE_OF_BEST_SCORE,
+            or_(matches.c.score >= GOOD_MATCH_SCORE, best_score < GOOD_MATCH_SCORE),
+        )
         .order_by("rank")
         .offset(bindparam("offset"))
         .limit(bindparam("limit"))

@@ -6,7 +6,7 @@ from typing import Any, Generic
 
 import orjson
 from fastapi import Response
-from pydantic import ConfigDict, Field
+from pydantic import Field
 from sqlalchemy import bindparam, select
 
 from pegwise.areas.age import check_age
@@ -27,9 +27,6 @@ class AreaParameters(ApiModel):
 
 class OffsetPageParameters(ApiModel):
     """Paging of a list whose order is computed per request. The cursor is a row offset."""
-
-    # FastAPI would otherwise look up each query parameter under two names.
-    model_config = ConfigDict(validate_by_name=False)
 
     cursor: str | None = Field(default=None, pattern=r"^[0-9]{1,6}$")
     limit: int = Field(default=30, ge=1, le=MAX_PAGE_SIZE)
