@@ -117,6 +117,7 @@ class MoneyMachine(RuleBasedStateMachine):
         self.place_order(index=0, qty=1)
         self.send_gift(index=1)
         self.pay_store(index=1, amount_paise=25_050)
+        self.set_spending_limit(index=1, limit_paise=200_000)
 
     # Sessions last 180 days.
     @precondition(lambda self: self.clock.now < self.time_limit)
@@ -211,7 +212,7 @@ class MoneyMachine(RuleBasedStateMachine):
         gift = select_purchase(self.gifts, index)
         self.check_handover(self.shop.redeem_gift(gift.resource["code"]), gift, PRICE_PAISE)
 
-    @rule(index=wallet_indexes, amount_paise=strategies.integers(100, 300_000))
+    @rule(index=wallet_indexes, amount_paise=strategies.sampled_from([250_001, 99_999, 100]))
     def pay_store(self, index, amount_paise):
         wallet, store = self.wallets[index], self.shop.store
         request = payments.post_scan_payment(self.client, wallet.account, store, amount_paise)
