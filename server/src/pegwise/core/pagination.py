@@ -10,7 +10,6 @@ from fastapi import Query
 from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import Mapped
 
 from pegwise.core.errors import InvalidRequestError
 from pegwise.core.schemas import ApiModel
@@ -29,8 +28,9 @@ PageQuery = Annotated[PageParameters, Query()]
 
 
 class Timestamped(Protocol):
-    id: Mapped[UUID]
-    created_at: Mapped[datetime]
+    # Any, because mypy matches no model against the Mapped descriptors of a Protocol.
+    id: Any
+    created_at: Any
 
 
 ModelT = TypeVar("ModelT", bound=Timestamped)
@@ -53,7 +53,6 @@ async def fetch_page(
     rows = (await session.scalars(statement)).all()
     if len(rows) <= page.limit:
         return rows, None
-    # mypy does not resolve the Mapped descriptors of a Protocol.
-    last_row: Any = rows[page.limit - 1]
+    last_row = rows[page.limit - 1]
     cursor = cursor_adapter.dump_json((last_row.created_at, last_row.id))
     return rows[: page.limit], urlsafe_b64encode(cursor).decode()

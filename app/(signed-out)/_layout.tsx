@@ -1,0 +1,1 @@
+export { SignedOutNavigator as default } from '@/ui/onboarding/SignedOutNavigator';

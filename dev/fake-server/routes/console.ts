@@ -1,0 +1,3 @@
+import type { FakeServer } from '../FakeServer';
+
+export function registerConsoleRoutes(_server: FakeServer): void {}

@@ -1,0 +1,3 @@
+import type { FakeServer } from '../FakeServer';
+
+export function registerWalletRoutes(_server: FakeServer): void {}

@@ -1,0 +1,12 @@
+import * as Haptics from 'expo-haptics';
+
+const EFFECTS = {
+  selection: () => Haptics.selectionAsync(),
+  success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};
+
+export function playHaptic(effect: keyof typeof EFFECTS): void {
+  // A phone without a vibration motor rejects the call.
+  EFFECTS[effect]().catch(() => undefined);
+}

@@ -1,0 +1,16 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+/** Waits for the enabled control, presses it, and lets the work that it starts settle. */
+export async function pressControl(role: string, name: string | RegExp): Promise<void> {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}

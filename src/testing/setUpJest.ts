@@ -1,0 +1,26 @@
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
+import 'expo-router/testing-library';
+
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
+
+// expo-router's testing library installs Reanimated's mock, which lacks this hook.
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => true });
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+// Jest has no layout, so FlashList is told that it fills a phone and that rows are 80 points high.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureScreen = () => ({ x: 0, y: 0, width: 390, height: 844 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureScreen,
+    measureFirstChildLayout: measureScreen,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+  };
+});

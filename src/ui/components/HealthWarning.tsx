@@ -1,0 +1,15 @@
+import { commonText } from '@/i18n/common';
+import { Typography } from '@/ui/components/Typography';
+
+export function HealthWarning() {
+  return (
+    <Typography
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      style={{ maxWidth: 290, alignSelf: 'center' }}
+    >
+      {commonText.healthWarning}
+    </Typography>
+  );
+}
