@@ -1,0 +1,13 @@
+interface OrderState {
+  status: 'Paid' | 'Ready' | 'Collected' | 'Cancelled' | 'Expired';
+  expiresAt: string;
+}
+
+export function isAwaitingPickup({ status }: Pick<OrderState, 'status'>): boolean {
+  return status === 'Paid' || status === 'Ready';
+}
+
+/** The status by the clock: a cached order, or one that the server has yet to refund, can be overdue. */
+export function getCurrentStatus(order: OrderState, now: number): OrderState['status'] {
+  return isAwaitingPickup(order) && Date.parse(order.expiresAt) <= now ? 'Expired' : order.status;
+}
