@@ -49,6 +49,7 @@ def run_worker(settings: DevSettings) -> Iterator[None]:
             yield
         finally:
             worker.terminate()
+            worker.wait()
 
 
 async def serve_backend(
