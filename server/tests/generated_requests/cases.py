@@ -43,21 +43,29 @@ def generate_cases(operation, mode: GenerationMode, case_count):
     return cases
 
 
-def get_parts(case):
-    return {"path_parameters": case.path_parameters, "query": case.query, "body": case.body}
+def replace_parts(case, **new_parts):
+    parts = {"path_parameters": case.path_parameters, "query": case.query, "body": case.body}
+    return case.operation.Case(**(parts | new_parts), media_type=case.media_type)
 
 
-def replace_parts(case, **parts):
-    return case.operation.Case(**(get_parts(case) | parts), media_type=case.media_type)
+def insert_known_values(case, known_values, definition, document):
+    """Return `case` with every declared parameter and body field that has a known value set."""
+    names = {"path": [], "query": [], "header": [], "body": []}
+    for parameter in definition.get("parameters", []):
+        names[parameter["in"]].append(parameter["name"])
+    for content in definition.get("requestBody", {}).get("content", {}).values():
+        names["body"] += resolve_schema(content["schema"], document)["properties"]
 
+    def merge_values(values, location):
+        known = {name: known_values[name] for name in names[location] if name in known_values}
+        return (values or {}) | known if known else values
 
-def insert_known_values(case, known_values, part_names):
-    parts = {
-        part_name: {name: known_values.get(name, value) for name, value in part.items()}
-        for part_name, part in get_parts(case).items()
-        if part_name in part_names and isinstance(part, dict)
-    }
-    return replace_parts(case, **parts)
+    return replace_parts(
+        case,
+        path_parameters=merge_values(case.path_parameters, "path"),
+        query=merge_values(case.query, "query"),
+        body=merge_values(case.body, "body"),
+    )
 
 
 def select_special_values(field_schema, is_json):

@@ -8,6 +8,7 @@ from pegwise.main import create_openapi_document
 from tests.generated_requests.cases import (
     generate_cases,
     insert_known_values,
+    replace_parts,
     send_case,
     vary_case,
 )
@@ -32,15 +33,17 @@ async def test_operation_has_no_server_error(method, path, shop, factory, resour
 
     generated_cases = generate_cases(operation, GenerationMode.POSITIVE, VALID_CASE_COUNT)
     valid_cases = [
-        insert_known_values(case, known_values, ["path_parameters", "query", "body"])
-        for case in generated_cases
+        insert_known_values(case, known_values, definition, DOCUMENT) for case in generated_cases
     ]
     if "requestBody" in definition:
         generated_cases += generate_cases(operation, GenerationMode.NEGATIVE, INVALID_CASE_COUNT)
     cases = [
         *vary_case(valid_cases[0], definition, DOCUMENT),
         *valid_cases,
-        *(insert_known_values(case, known_values, ["path_parameters"]) for case in generated_cases),
+        *(
+            replace_parts(case, path_parameters=valid_cases[0].path_parameters)
+            for case in generated_cases
+        ),
         generated_cases[0],
     ]
 

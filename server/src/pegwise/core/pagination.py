@@ -11,6 +11,7 @@ from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pegwise.core.clock import INDIA_TIME_ZONE
 from pegwise.core.errors import InvalidRequestError
 from pegwise.core.schemas import ApiModel
 
@@ -38,8 +39,10 @@ ModelT = TypeVar("ModelT", bound=Timestamped)
 
 def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
     try:
-        return cursor_adapter.validate_json(urlsafe_b64decode(cursor))
-    except ValueError as error:
+        created_at, row_id = cursor_adapter.validate_json(urlsafe_b64decode(cursor))
+        # A time at the edge of the calendar overflows here rather than in the driver.
+        return created_at.astimezone(INDIA_TIME_ZONE), row_id
+    except (ValueError, OverflowError) as error:
         raise InvalidRequestError("cursor is not a nextCursor value of this list.") from error
 
 
