@@ -1,0 +1,1 @@
+export { AddStockScreen as default } from '@/ui/stock/AddStockScreen';

@@ -1,0 +1,1 @@
+export { HandoverScanScreen as default } from '@/ui/handover/HandoverScanScreen';

@@ -1,0 +1,60 @@
+import { formatCount } from '@/i18n/format';
+
+export const storeSettingsText = {
+  licence: (licenceNumber: string) => `Licence or shop no. ${licenceNumber}`,
+  notAffiliated: {
+    title: 'Listed with prices only',
+    message: 'This store takes no Pegwise orders, gifts or payments. Customers pay at the counter.',
+  },
+  pausedUntil: (time: string) => `Paused until ${time}`,
+  areaClosure: (start: string, end: string) =>
+    `No sales or handovers in this area from ${start} to ${end}.`,
+  refundWarning: (openOrderCount: number) => ({
+    title: openOrderCount > 0 ? formatCount(openOrderCount, 'open order') : 'No open orders now',
+    message: 'Orders that can no longer be collected in time are cancelled and refunded.',
+  }),
+  ordersRefunded: (count: number) => `${formatCount(count, 'order')} refunded`,
+
+  qr: {
+    title: 'Payment QR',
+    summary: 'Show or print it for Scan & Pay',
+    label: (storeName: string) => `Payment QR of ${storeName}`,
+    heading: 'Pay with Pegwise',
+    instruction: 'Open Pegwise and tap Scan & Pay',
+    staffHint: 'Each payment appears on your Counter. Check there, not on the customer’s phone.',
+    share: 'Share for printing',
+    fileName: 'pegwise-payment-qr.png',
+  },
+
+  hours: {
+    title: 'Opening hours',
+    hint: 'Tap a day to change its times.',
+    save: 'Save hours',
+    saved: 'Hours saved',
+    edit: 'Edit hours',
+  },
+
+  pause: {
+    title: 'Pause store',
+    summary: 'Close for a few hours or days',
+    explanation: 'Customers see your store as closed until the time you choose.',
+    durations: { oneHour: '1 hour', threeHours: '3 hours', oneDay: '1 day', threeDays: '3 days' },
+    endsAt: 'Reopen on',
+    endTooEarly: 'Choose a time in the future.',
+    endTooLate: (dayCount: number) => `A pause can last up to ${dayCount} days.`,
+    reason: 'Reason',
+    reasonHint: 'Customers see this.',
+    reasonPlaceholder: 'Stock-taking, power cut…',
+    submit: 'Pause store',
+    update: 'Update pause',
+    confirmation: (time: string) => ({
+      title: `Pause until ${time}?`,
+      message: 'Orders that can no longer be collected are refunded. That can’t be undone.',
+      confirmLabel: 'Pause and refund',
+      isDestructive: true,
+    }),
+    paused: 'Store paused',
+    resume: 'Reopen now',
+    resumed: 'Pause ended',
+  },
+};
