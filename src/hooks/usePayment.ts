@@ -1,9 +1,9 @@
 import { skipToken, useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { z } from 'zod';
 
-import { ApiError, isRefusal } from '@/api/ApiError';
+import { ApiError, hasErrorCode, isRefusal } from '@/api/ApiError';
 import type { ApiRequest } from '@/api/client';
 import type { PaymentAttempt, PaymentKind } from '@/api/schema';
 import { useConnectivityStatus } from '@/hooks/useConnectivity';
@@ -11,7 +11,7 @@ import { useStoredValue } from '@/hooks/useStoredValue';
 import { commonText } from '@/i18n/common';
 import { useServices } from '@/providers/ServicesProvider';
 import { playHaptic } from '@/services/haptics';
-import type { StoredValue } from '@/services/storedValues';
+import type { StoredValue, StoredValues } from '@/services/storedValues';
 
 const PAYMENT_MUTATION_KEY = ['payment'];
 const SETTLE_INTERVAL_MS = 3_000;
@@ -31,18 +31,38 @@ async function settleAttempt(api: ApiRequest, attempt: PaymentAttempt): Promise<
 }
 
 /**
+ * A failed write must not turn a known outcome into an error. The value in memory is cleared
+ * anyway, and the one left on disk settles to the same outcome after a restart.
+ */
+function clearAttempt(storedValues: StoredValues): Promise<void> {
+  return storedValues.setValue(PENDING_ATTEMPT, null).catch(() => undefined);
+}
+
+/**
  * A payment that happens at most once. Its result is the id of the order, gift, payment or
  * top-up. If the response is lost, it asks the server what happened; if that fails too, it throws
- * `payment_unconfirmed` and `usePaymentRecovery` takes over.
+ * `payment_unconfirmed` and `usePaymentRecovery` takes over. The recovery also reports the outcome
+ * if the calling component unmounts before the response arrives.
  */
 export function usePayment<Input>(
   kind: PaymentKind,
   sendPayment: (input: Input, header: { 'Idempotency-Key': string }) => Promise<{ id: string }>,
 ) {
-  const { api, queryClient, storedValues } = useServices();
+  const { api, connectivity, queryClient, storedValues } = useServices();
+  const [storedAttempt] = useStoredValue(PENDING_ATTEMPT);
+  const runningPaymentRef = useRef<Promise<string> | null>(null);
+  const isMountedRef = useRef(false);
 
-  async function payOnce(input: Input): Promise<string> {
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  async function sendAttempt(input: Input): Promise<string> {
     if (storedValues.getValue(PENDING_ATTEMPT)) throw new ApiError('payment_unconfirmed');
+    if (!connectivity.getState().hasNetwork) throw new ApiError('payment_not_made');
     const attempt = { kind, key: randomUUID() };
     await storedValues.setValue(PENDING_ATTEMPT, attempt);
     let resourceId: string | null;
@@ -50,25 +70,41 @@ export function usePayment<Input>(
       resourceId = (await sendPayment(input, { 'Idempotency-Key': attempt.key })).id;
     } catch (error) {
       if (isRefusal(error)) {
-        await storedValues.setValue(PENDING_ATTEMPT, null);
+        if (isMountedRef.current) await clearAttempt(storedValues);
         throw error;
       }
       resourceId = await settleAttempt(api, attempt).catch(() => {
         throw new ApiError('payment_unconfirmed');
       });
     }
-    await storedValues.setValue(PENDING_ATTEMPT, null);
+    if (isMountedRef.current) await clearAttempt(storedValues);
     if (resourceId === null) throw new ApiError('payment_not_made');
     return resourceId;
   }
 
-  return useMutation({
+  /** The mutation reports only its latest call, so a double press shares the first one's result. */
+  function payOnce(input: Input): Promise<string> {
+    runningPaymentRef.current ??= sendAttempt(input).finally(() => {
+      runningPaymentRef.current = null;
+    });
+    return runningPaymentRef.current;
+  }
+
+  const mutation = useMutation({
     mutationKey: PAYMENT_MUTATION_KEY,
     mutationFn: payOnce,
     onSuccess: () => playHaptic('success'),
     onError: () => playHaptic('error'),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: ['wallet'] }),
   });
+
+  // "Don't pay again" is no longer true once `usePaymentRecovery` has reported the outcome.
+  const { error, reset } = mutation;
+  useEffect(() => {
+    if (storedAttempt === null && hasErrorCode(error, 'payment_unconfirmed')) reset();
+  }, [error, reset, storedAttempt]);
+
+  return mutation;
 }
 
 /** The stored attempt, unless its request is still running. */
@@ -103,7 +139,7 @@ export function usePaymentRecovery(
   useEffect(() => {
     if (!outcome) return;
     reportOutcome(outcome.kind, outcome.resourceId);
-    void storedValues.setValue(PENDING_ATTEMPT, null);
+    void clearAttempt(storedValues);
     void queryClient.invalidateQueries();
   }, [outcome, queryClient, storedValues]);
 }
