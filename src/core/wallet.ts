@@ -1,11 +1,23 @@
-import type { SpendingLimitsView, WalletView } from '@/api/schema';
-
 /** The smallest top-up or Scan & Pay amount that the API accepts. */
 export const MIN_AMOUNT_PAISE = 100;
 /** Bounds typed amounts; the wallet's caps are far lower. */
 export const MAX_AMOUNT_PAISE = 100_000_000;
 
 const SUGGESTED_TOP_UPS_PAISE = [50_000, 100_000, 200_000, 500_000];
+
+interface SpendingLimits {
+  remainingPaise: number | null;
+  excludedUntil: string | null;
+}
+
+/** The fields of the API's wallet that decide whether a payment is possible. */
+interface WalletState {
+  balancePaise: number;
+  addablePaise: number;
+  topUpsAvailable: boolean;
+  pendingTopUps: { amountPaise: number }[];
+  limits: SpendingLimits;
+}
 
 export type PaymentAssessment =
   | { kind: 'payable' }
@@ -16,13 +28,13 @@ export type PaymentAssessment =
   | { kind: 'overCaps'; payablePaise: number };
 
 /** The end of the self-exclusion, or null if none is running; a cached one may have ended. */
-export function getExclusionEnd({ excludedUntil }: SpendingLimitsView, now: number): string | null {
+export function getExclusionEnd({ excludedUntil }: SpendingLimits, now: number): string | null {
   return excludedUntil !== null && Date.parse(excludedUntil) > now ? excludedUntil : null;
 }
 
 /** Predicts the server's answer to a debit of `amountPaise`, so that the app can explain it first. */
 export function assessPayment(
-  wallet: WalletView,
+  wallet: WalletState,
   amountPaise: number,
   now: number,
 ): PaymentAssessment {
@@ -50,7 +62,7 @@ export function listSuggestedTopUps(addablePaise: number): number[] {
   return [...new Set(amounts)].filter((amount) => amount >= MIN_AMOUNT_PAISE);
 }
 
-/** True if the change waits 24 hours. A null limit means no limit. */
-export function isLimitRaise(currentPaise: number | null, newPaise: number | null): boolean {
-  return currentPaise !== null && (newPaise === null || newPaise > currentPaise);
+/** True if the change waits 24 hours. `currentPaise` is null without a limit. */
+export function isLimitRaise(currentPaise: number | null, newPaise: number): boolean {
+  return currentPaise !== null && newPaise > currentPaise;
 }

@@ -5,7 +5,7 @@ export const walletText = {
   balance: 'Balance',
   balanceFailed: 'Couldn’t load your balance',
   topUp: 'Top up',
-  limits: 'Spending limits',
+  limits: 'Limits',
   addableThisMonth: (amount: string) => `You can add ${amount} more this month`,
   addableToCap: (amount: string, cap: string) =>
     `You can add ${amount} more, up to a balance of ${cap}`,

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/shell/NotFoundScreen';
+export { WalletScreen as default } from '@/ui/wallet/WalletScreen';

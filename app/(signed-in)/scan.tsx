@@ -1,0 +1,1 @@
+export { StoreQrScreen as default } from '@/ui/scanPay/StoreQrScreen';
