@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
@@ -9,5 +10,8 @@ export const previewDevice = createStore<DeviceState>()(
 );
 
 window.addEventListener('storage', (event) => {
-  if (event.key === DEVICE_STORAGE_KEY) void previewDevice.persist.rehydrate();
+  if (event.key !== DEVICE_STORAGE_KEY) return;
+  void previewDevice.persist.rehydrate();
+  // A change in the control panel is like a visit to Settings, which ends in the foreground.
+  if (event.isTrusted) focusManager.onFocus();
 });
