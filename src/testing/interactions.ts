@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 /** Waits for the enabled control, presses it, and lets the work that it starts settle. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  // The handler is not awaited: it can be waiting for a dialog that the test answers next.
+  await act(async () => void fireEvent.press(control));
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {
