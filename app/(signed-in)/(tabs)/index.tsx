@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/shell/NotFoundScreen';
+export { HomeScreen as default } from '@/ui/home/HomeScreen';

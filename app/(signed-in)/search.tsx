@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { GENRES } from '@/core/genres';
+import { SearchScreen } from '@/ui/search/SearchScreen';
+
+export default function SearchRoute() {
+  const { genre } = useLocalSearchParams<{ genre?: string }>();
+  return <SearchScreen initialGenre={GENRES.find((name) => name === genre) ?? null} />;
+}

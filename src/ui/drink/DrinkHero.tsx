@@ -1,0 +1,140 @@
+import { router } from 'expo-router';
+import Gift from 'lucide-react-native/icons/gift';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ProductAvailability } from '@/api/schema';
+import { computePricePer100MlPaise } from '@/core/catalogue';
+import { useSavedProducts } from '@/hooks/useSaved';
+import { drinkText } from '@/i18n/browse';
+import { commonText } from '@/i18n/common';
+import { formatVolume } from '@/i18n/format';
+import { Bottle, useGenreColor } from '@/ui/components/Bottle';
+import { ChipScroller } from '@/ui/components/Chip';
+import { IconButton } from '@/ui/components/IconButton';
+import { Column, Row } from '@/ui/components/Layout';
+import { PressableSurface } from '@/ui/components/PressableSurface';
+import { SaveButton } from '@/ui/components/SaveButton';
+import { BackButton } from '@/ui/components/ScreenHeader';
+import { Typography } from '@/ui/components/Typography';
+import { RADIUS, SPACING } from '@/ui/theme/tokens';
+import { useIsLargeText, useTheme } from '@/ui/theme/useTheme';
+
+const BOTTLE_HEIGHT = 156;
+
+export function DrinkTopBar({ product }: { product: ProductAvailability }) {
+  const { productId } = product;
+  const insets = useSafeAreaInsets();
+  const backgroundColor = useGenreColor(product.genre);
+  const savedProducts = useSavedProducts().data ?? [];
+  return (
+    <Row padding="xs" style={{ backgroundColor, paddingTop: insets.top + SPACING.xs }}>
+      <Row grow>
+        <BackButton />
+      </Row>
+      <SaveButton
+        key={productId}
+        kind="products"
+        id={productId}
+        name={product.name}
+        isSaved={savedProducts.some((saved) => saved.productId === productId)}
+      />
+      {product.storeCount > 0 && (
+        <IconButton
+          icon={Gift}
+          label={drinkText.gift}
+          onPress={() => router.push(`/gift/new?productId=${productId}`)}
+        />
+      )}
+    </Row>
+  );
+}
+
+interface DrinkHeroProps {
+  product: ProductAvailability;
+  sizes: ProductAvailability[];
+  onSelectSize: (productId: string) => void;
+}
+
+export function DrinkHero({ product, sizes, onSelectSize }: DrinkHeroProps) {
+  const { lowestPricePaise, highestPricePaise, storeCount } = product;
+  const isLargeText = useIsLargeText();
+  return (
+    <Column gap="md" style={[styles.hero, { backgroundColor: useGenreColor(product.genre) }]}>
+      <Row gap="md" align="flex-end">
+        <Column grow gap="xs">
+          <Typography variant="detailStrong" color="textSecondary">
+            {commonText.genres[product.genre]}
+          </Typography>
+          <Typography variant="title">{product.name}</Typography>
+          {lowestPricePaise !== null && highestPricePaise !== null && (
+            <Typography variant="detail" color="textSecondary">
+              {drinkText.priceRange(lowestPricePaise, highestPricePaise, storeCount)}
+            </Typography>
+          )}
+        </Column>
+        {!isLargeText && (
+          <Column style={styles.bottle}>
+            <Bottle genre={product.genre} name={product.name} height={BOTTLE_HEIGHT} />
+          </Column>
+        )}
+      </Row>
+      <ChipScroller>
+        {sizes.map((size) => (
+          <SizeOption
+            key={size.productId}
+            size={size}
+            isSelected={size.productId === product.productId}
+            onPress={() => onSelectSize(size.productId)}
+          />
+        ))}
+      </ChipScroller>
+    </Column>
+  );
+}
+
+interface SizeOptionProps {
+  size: ProductAvailability;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function SizeOption({ size, isSelected, onPress }: SizeOptionProps) {
+  const { colors } = useTheme();
+  const { lowestPricePaise, volumeMl } = size;
+  return (
+    <PressableSurface
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[
+        styles.size,
+        {
+          backgroundColor: isSelected ? colors.primary : colors.surface,
+          borderColor: isSelected ? colors.primary : colors.borderStrong,
+        },
+      ]}
+    >
+      <Typography variant="detailStrong" color={isSelected ? 'onPrimary' : 'textPrimary'}>
+        {formatVolume(volumeMl)}
+      </Typography>
+      <Typography variant="caption" color={isSelected ? 'onPrimary' : 'textSecondary'}>
+        {lowestPricePaise === null
+          ? drinkText.outOfStock
+          : drinkText.unitPrice(computePricePer100MlPaise(lowestPricePaise, volumeMl))}
+      </Typography>
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  bottle: { marginEnd: SPACING.lg },
+  size: {
+    alignItems: 'center',
+    paddingVertical: SPACING.xs + 2,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+});

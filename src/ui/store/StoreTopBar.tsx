@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import Gift from 'lucide-react-native/icons/gift';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { StoreDetail } from '@/api/schema';
+import { useSavedStores } from '@/hooks/useSaved';
+import { useUserPoint } from '@/hooks/useUserPoint';
+import { homeText, storeText } from '@/i18n/browse';
+import { IconButton } from '@/ui/components/IconButton';
+import { Row } from '@/ui/components/Layout';
+import { MapPanel } from '@/ui/components/MapPanel';
+import { MapPin } from '@/ui/components/MapPin';
+import { SaveButton } from '@/ui/components/SaveButton';
+import { BackButton } from '@/ui/components/ScreenHeader';
+import { Typography } from '@/ui/components/Typography';
+import { SPACING } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
+
+export const STORE_MAP_HEIGHT = 164;
+const STREET_ZOOM = 15;
+
+/** Starts under the status bar. */
+export function StoreLocationMap({ store }: { store: StoreDetail }) {
+  const { id, lat, lng } = store;
+  const insets = useSafeAreaInsets();
+  const pin = <MapPin label={homeText.storePin(store.name)} isHighlighted />;
+  return (
+    <MapPanel
+      viewport={{ lat, lng, zoom: STREET_ZOOM }}
+      markers={[{ id, lat, lng, element: pin }]}
+      userPoint={useUserPoint()}
+      style={{ height: STORE_MAP_HEIGHT + insets.top }}
+    />
+  );
+}
+
+interface StoreTopBarProps {
+  store: StoreDetail;
+  offersGift: boolean;
+  /** A bar with the store's name, instead of buttons that float over the map. */
+  isSolid: boolean;
+}
+
+export function StoreTopBar({ store, offersGift, isSolid }: StoreTopBarProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const savedStores = useSavedStores().data ?? [];
+  const variant = isSolid ? undefined : 'floating';
+  return (
+    <Row
+      gap="sm"
+      style={[
+        styles.bar,
+        { paddingTop: insets.top + SPACING.sm },
+        isSolid
+          ? { backgroundColor: colors.background, borderColor: colors.border }
+          : styles.transparent,
+      ]}
+    >
+      <BackButton variant={variant} />
+      <Row grow>
+        {isSolid && (
+          <Typography variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {store.name}
+          </Typography>
+        )}
+      </Row>
+      <SaveButton
+        kind="stores"
+        id={store.id}
+        name={store.name}
+        isSaved={savedStores.some(({ id }) => id === store.id)}
+        variant={variant}
+      />
+      {offersGift && (
+        <IconButton
+          icon={Gift}
+          variant={variant}
+          label={storeText.gift}
+          onPress={() => router.push(`/gift/new?storeId=${store.id}`)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    zIndex: 1,
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.xs,
+    borderBottomWidth: 1,
+  },
+  transparent: { borderColor: 'transparent', pointerEvents: 'box-none' },
+});
