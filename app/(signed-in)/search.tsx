@@ -4,6 +4,8 @@ import { GENRES } from '@/core/genres';
 import { SearchScreen } from '@/ui/search/SearchScreen';
 
 export default function SearchRoute() {
-  const { genre } = useLocalSearchParams<{ genre?: string }>();
-  return <SearchScreen initialGenre={GENRES.find((name) => name === genre) ?? null} />;
+  const { genre, q } = useLocalSearchParams<{ genre?: string; q?: string }>();
+  return (
+    <SearchScreen initialGenre={GENRES.find((name) => name === genre) ?? null} initialText={q} />
+  );
 }

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { CURSOR_PAGINATION } from '@/hooks/pagination';
 import { useArea } from '@/hooks/useAreas';
@@ -33,7 +33,7 @@ export function useProductStores(productId: string, sort: ProductStoreSort) {
     ...CURSOR_PAGINATION,
     // Another order keeps the rows while it loads; another product's prices must not show.
     placeholderData: (previousData, previousQuery) =>
-      previousQuery?.queryKey[1] === productId ? keepPreviousData(previousData) : undefined,
+      previousQuery?.queryKey[1] === productId ? previousData : undefined,
     meta: { persist: true, usesPoint: true },
   });
 }

@@ -38,6 +38,7 @@ export function useCatalogue(storeId: string) {
       // A 304 response has no page.
       return cachedCatalogue && !page ? cachedCatalogue : { items: page.items, etag };
     },
+    staleTime: 0,
     meta: { persist: true },
   });
 }

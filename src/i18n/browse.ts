@@ -18,7 +18,7 @@ export const browseText = {
   save: (name: string) => `Save ${name}`,
   unsave: (name: string) => `Remove ${name} from saved`,
   stockChecked(confirmedAt: string | null, now: number): string {
-    if (confirmedAt === null) return 'stock not checked yet';
+    if (confirmedAt === null) return 'not checked yet';
     const dayCount = countCalendarDays(confirmedAt, now);
     if (dayCount <= 0) return 'checked today';
     return dayCount === 1 ? 'checked yesterday' : `checked ${dayCount} days ago`;
@@ -34,8 +34,7 @@ export const homeText = {
   account: 'Account',
   stores: 'Stores',
   openNow: 'Open now',
-  showList: 'Show the whole list',
-  showMap: 'Show the map',
+  toggleList: 'Expand or collapse the store list',
   resetMap: 'Reset the map',
   storePin: (name?: string) => (name ? `Map pin: ${name}` : 'Map pin: a store'),
   clusterPin: (count: number) => `Zoom in on ${count} stores`,
@@ -97,11 +96,14 @@ export const storeText = {
   counterMessage: 'This store lists its prices here but doesn’t take Pegwise payments.',
   areaOff: (areaName: string) => `Pegwise is paused in ${areaName}, so you can’t order here.`,
   search: 'Search this store',
+  closeSearch: 'Close search',
+  stock: (confirmedAt: string | null, now: number) =>
+    `Stock ${browseText.stockChecked(confirmedAt, now)}`,
   noMatchTitle: 'Not in stock here',
   noMatchMessage: 'Another store nearby may have it.',
   searchOtherStores: 'Search other stores',
   emptyTitle: 'No drinks listed yet',
-  emptyMessage: 'This store hasn’t added its stock. Other stores nearby have.',
+  emptyMessage: 'This store hasn’t added its stock. Try another store nearby.',
 };
 
 export const savedText = {

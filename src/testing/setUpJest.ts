@@ -11,6 +11,8 @@ Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: (
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  // The mock lacks this hook. Without a scroll component, FlashList uses its own.
+  useBottomSheetScrollableCreator: () => undefined,
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { GENRES, type Genre } from '@/core/genres';
@@ -66,11 +66,14 @@ interface GenreChipsProps {
   value: Genre | null;
   onChange: (genre: Genre | null) => void;
   genres?: readonly Genre[];
+  /** A control that scrolls in front of the chips. */
+  leading?: ReactNode;
 }
 
-export function GenreChips({ value, onChange, genres = GENRES }: GenreChipsProps) {
+export function GenreChips({ value, onChange, genres = GENRES, leading }: GenreChipsProps) {
   return (
     <ChipScroller>
+      {leading}
       {[null, ...genres].map((genre) => (
         <Chip
           key={genre ?? 'all'}

@@ -21,7 +21,10 @@ interface PagedQueryState<Data> extends QueryState<Data> {
   fetchNextPage?: () => Promise<unknown>;
 }
 
-interface QueryListProps<Data, Item> extends Pick<FlashListProps<Item>, 'renderScrollComponent'> {
+interface QueryListProps<Data, Item> extends Pick<
+  FlashListProps<Item>,
+  'renderScrollComponent' | 'onScroll'
+> {
   query: PagedQueryState<Data>;
   /** Use `flattenPages` for a paged query. */
   getItems: (data: Data) => Item[];
@@ -110,6 +113,7 @@ export function QueryList<Data, Item>({ query, getGroup, ...props }: QueryListPr
       refreshing={isRefreshing}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScroll={props.onScroll}
       renderScrollComponent={props.renderScrollComponent}
     />
   );

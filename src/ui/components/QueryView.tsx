@@ -61,7 +61,9 @@ interface StaleNoticeProps {
 
 export function useIsStale(query: QueryState<unknown>): boolean {
   const isOnline = useConnectivityStatus() === 'online';
-  return getVisibleData(query) !== undefined && (query.error !== null || !isOnline);
+  // Placeholder data from the previous query key has no update time.
+  const hasOwnData = getVisibleData(query) !== undefined && query.dataUpdatedAt > 0;
+  return hasOwnData && (query.error !== null || !isOnline);
 }
 
 /** Says how old the data is while it cannot be refreshed; otherwise renders nothing. */

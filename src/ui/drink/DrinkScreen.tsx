@@ -49,7 +49,7 @@ function LoadedDrink({ drink }: { drink: ProductDetail }) {
       <DrinkTopBar product={product} />
       <QueryList
         query={stores}
-        getItems={flattenPages}
+        getItems={(data) => flattenPages(data)}
         getKey={(store) => store.id}
         renderRow={(store) => <StorePriceRow store={store} product={product} />}
         showsPrices

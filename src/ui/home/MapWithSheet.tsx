@@ -77,10 +77,16 @@ function SheetHandle() {
   const { colors } = useTheme();
   const { animatedIndex, snapToIndex } = useBottomSheet();
   const toggleSheet = () =>
-    snapToIndex(Math.round(animatedIndex.get()) === EXPANDED_INDEX ? INITIAL_INDEX : EXPANDED_INDEX);
+    snapToIndex(
+      Math.round(animatedIndex.get()) === EXPANDED_INDEX ? INITIAL_INDEX : EXPANDED_INDEX,
+    );
   return (
     <View style={styles.handle}>
-      <PressableSurface aria-label={homeText.toggleList} onPress={toggleSheet} style={styles.target}>
+      <PressableSurface
+        aria-label={homeText.toggleList}
+        onPress={toggleSheet}
+        style={styles.target}
+      >
         <View style={[styles.indicator, { backgroundColor: colors.borderStrong }]} />
       </PressableSurface>
     </View>

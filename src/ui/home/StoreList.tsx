@@ -37,7 +37,7 @@ export function StoreList({ stores, ...filterProps }: StoreListProps) {
   return (
     <QueryList
       query={stores}
-      getItems={flattenPages}
+      getItems={(data) => flattenPages(data)}
       getKey={(store) => store.id}
       renderRow={(store) => <StoreLinkRow store={store} />}
       renderScrollComponent={SheetScrollView}
@@ -56,7 +56,11 @@ export function StoreList({ stores, ...filterProps }: StoreListProps) {
   );
 }
 
-function FilterRow({ storeCount, filters, onFiltersChange }: FilterProps & { storeCount?: number }) {
+function FilterRow({
+  storeCount,
+  filters,
+  onFiltersChange,
+}: FilterProps & { storeCount?: number }) {
   const renderChip = (name: keyof StoreFilters, label: string) => (
     <Chip
       label={label}

@@ -73,7 +73,7 @@ export function SearchScreen({ initialGenre, initialText = '' }: SearchScreenPro
         // New results start at the top.
         key={firstPage?.items[0]?.productId}
         query={results}
-        getItems={flattenPages}
+        getItems={(data) => flattenPages(data)}
         getKey={(product) => product.productId}
         getGroup={() => resultLabel}
         renderRow={(product) => (

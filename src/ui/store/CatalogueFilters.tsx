@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
 import type { ComponentProps } from 'react';
@@ -42,13 +43,15 @@ interface CatalogueSearchBarProps {
 
 /** Replaces the map and the store's details, which leaves the room above the keyboard to results. */
 export function CatalogueSearchBar({ text, onChangeText, onClose }: CatalogueSearchBarProps) {
+  // A screen on top of this one keeps its own back button.
+  const isFocused = useIsFocused();
   return (
     <Row style={styles.searchBar}>
       <IconButton icon={ChevronLeft} label={storeText.closeSearch} onPress={onClose} />
       <Column grow>
         <SearchField label={storeText.search} value={text} onChangeText={onChangeText} autoFocus />
       </Column>
-      {useIsFocused() && <AndroidBackButton onBack={onClose} />}
+      {isFocused && <AndroidBackButton onBack={onClose} />}
     </Row>
   );
 }

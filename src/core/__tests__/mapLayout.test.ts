@@ -1,0 +1,46 @@
+import { projectPoint } from '@/core/geography';
+import {
+  createClusterIndex,
+  dropOverlappingPins,
+  fitViewport,
+  listMapFeatures,
+} from '@/core/mapLayout';
+
+const SIZE = { width: 390, height: 200 };
+const STORE = { id: 'store', lat: 13.04, lng: 80.23 };
+const NEIGHBOUR = { id: 'neighbour', lat: 13.0405, lng: 80.2305 };
+const DISTANT_STORE = { id: 'distant', lat: 13.2, lng: 80.3 };
+const index = createClusterIndex([STORE, NEIGHBOUR, DISTANT_STORE]);
+
+it('fits two points inside the map', () => {
+  const { zoom } = fitViewport([STORE, DISTANT_STORE], SIZE);
+
+  const height = projectPoint(STORE, zoom).y - projectPoint(DISTANT_STORE, zoom).y;
+
+  expect(height).toBeGreaterThan(SIZE.height / 2);
+  expect(height).toBeLessThan(SIZE.height);
+});
+
+it('limits the zoom for a single point', () => {
+  expect(fitViewport([STORE], SIZE).zoom).toBe(14.5);
+});
+
+it('drops a pin that would cover an earlier one', () => {
+  expect(dropOverlappingPins([STORE, NEIGHBOUR, DISTANT_STORE], 13)).toEqual([
+    STORE,
+    DISTANT_STORE,
+  ]);
+});
+
+it('clusters neighbours and leaves out stores beyond the edge', () => {
+  expect(listMapFeatures(index, { ...STORE, zoom: 13 }, SIZE)).toMatchObject([{ count: 2 }]);
+});
+
+it('splits a cluster at its expansion zoom', () => {
+  const [cluster] = listMapFeatures(index, { ...STORE, zoom: 13 }, SIZE);
+  const zoom = cluster && 'expansionZoom' in cluster ? cluster.expansionZoom : 13;
+
+  const features = listMapFeatures(index, { ...STORE, zoom }, SIZE);
+
+  expect(features.map(({ id }) => id).sort()).toEqual([NEIGHBOUR.id, STORE.id]);
+});
