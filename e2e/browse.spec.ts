@@ -37,7 +37,7 @@ test('Acceptance check 4, search: a drink that an admin stocks is found with pri
   });
   await backend.call('PUT', `/stores/${store.id}/stock/${store.productIds[0]}`, {
     as: await backend.createAccount({ role: 'admin' }),
-    data: { pricePaise: 86_000, inStock: true },
+    data: { pricePaise: 86_000, inStock: true, expectedVersion: 1 },
   });
   await phone.launch({ account: await backend.createAccount() });
 
