@@ -1,10 +1,11 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 
-import type { StoreDetail, WeeklyInterval } from '@/api/schema';
-import { createIndiaTimestamp, getIndiaDate, getIndiaTime } from '@/core/calendar';
+import type { StoreDetail } from '@/api/schema';
+import { getIndiaTime } from '@/core/calendar';
+import { getDailyPeriods, WEEKDAYS } from '@/core/schedule';
 import { useNow } from '@/hooks/useNow';
 import { storeText } from '@/i18n/browse';
-import { formatTime } from '@/i18n/format';
+import { formatDailyPeriods, formatWeekday } from '@/i18n/schedule';
 import { Card, RowCard } from '@/ui/components/Card';
 import { describeClosurePeriod } from '@/ui/components/ClosureNotice';
 import { GroupLabel } from '@/ui/components/Headings';
@@ -14,17 +15,6 @@ import { ListRow } from '@/ui/components/ListRow';
 import { Sheet } from '@/ui/components/Sheet';
 import { Typography } from '@/ui/components/Typography';
 
-function describeDayHours(intervals: WeeklyInterval[], now: number): string {
-  const formatTimeOfDay = (time: string) =>
-    formatTime(createIndiaTimestamp(getIndiaDate(now), time));
-  const ranges = intervals.map(({ opens, closes }) =>
-    opens === closes
-      ? storeText.allDay
-      : storeText.timeRange(formatTimeOfDay(opens), formatTimeOfDay(closes)),
-  );
-  return ranges.join('\n') || storeText.closed;
-}
-
 export function HoursSheet({ store, onClose }: { store: StoreDetail; onClose: () => void }) {
   const now = useNow();
   // The API counts weekdays from Monday, dayjs from Sunday.
@@ -33,16 +23,16 @@ export function HoursSheet({ store, onClose }: { store: StoreDetail; onClose: ()
   return (
     <Sheet title={storeText.hours} onClose={onClose}>
       <Card>
-        {storeText.weekdays.map((weekday, day) => {
+        {WEEKDAYS.map((day) => {
           const variant = day === today ? 'detailStrong' : 'detail';
-          const intervals = store.hours.filter((interval) => interval.day === day);
+          const weekday = formatWeekday(day);
           return (
             <Row key={weekday} accessible gap="sm" align="flex-start" justify="space-between" wrap>
               <Typography variant={variant}>
                 {day === today ? storeText.today(weekday) : weekday}
               </Typography>
               <Typography variant={variant} align="right">
-                {describeDayHours(intervals, now)}
+                {formatDailyPeriods(getDailyPeriods(store.hours, day))}
               </Typography>
             </Row>
           );

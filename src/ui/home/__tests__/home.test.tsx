@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestPhone } from '@/testing/createTestPhone';
 import { pressButton, pressControl } from '@/testing/interactions';
-import { launchSignedIn } from '@/testing/renderApp';
+import { launchApp, launchSignedIn } from '@/testing/renderApp';
 
 import { CUSTOMER, STORE } from '../../../../dev/fake-server/fixtures';
 import { COUNTER_STORE, createCountedPage } from '../../../../dev/fake-server/routes/discovery';
@@ -27,7 +27,7 @@ it('draws the cached stores before the network answers', async () => {
     return { ...createCountedPage([STORE]), closures: [] };
   });
 
-  await launchSignedIn(phone);
+  await launchApp(phone);
 
   expect(await screen.findByText('2 stores')).toBeOnTheScreen();
   await waitFor(() => {
@@ -40,7 +40,7 @@ it('opens from the cache with its time after a cold start offline', async () => 
   const phone = await createPhoneWithCache();
   phone.device.setState({ network: 'offline' });
 
-  await launchSignedIn(phone);
+  await launchApp(phone);
 
   expect(await screen.findByText(/^Prices as of/)).toBeOnTheScreen();
   expect(screen.getByText(STORE.name)).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestPhone, type TestPhone } from '@/testing/createTestPhone';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
-import { launchSignedIn } from '@/testing/renderApp';
+import { launchApp, launchSignedIn } from '@/testing/renderApp';
 
 import { BEER, CUSTOMER, RUM, STORE } from '../../../../dev/fake-server/fixtures';
 import {
@@ -87,7 +87,7 @@ describe('search', () => {
     await screen.findByText(STORE.name);
     screen.unmount();
 
-    await launchSignedIn(phone, '/search');
+    await launchApp(phone, '/search');
 
     expect(await screen.findByRole('button', { name: 'monk' })).toBeOnTheScreen();
   });

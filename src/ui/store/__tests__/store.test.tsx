@@ -107,7 +107,7 @@ it('shows the hours of the week', async () => {
 
   await pressButton(/Stock checked/);
 
-  expect(screen.getAllByText('12 pm to 10 pm')).toHaveLength(6);
+  expect(screen.getAllByText('12 pm – 10 pm')).toHaveLength(6);
   expect(screen.getByText('Closed')).toBeOnTheScreen();
 });
 
