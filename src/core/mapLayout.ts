@@ -9,7 +9,9 @@ import {
 } from '@/core/geography';
 
 const MAX_FITTED_ZOOM = 14.5;
-const CLUSTER_RADIUS = 48;
+/** Keeps the zoom finite on a map that is tiny, or has no size while its screen is hidden. */
+const MIN_FITTED_LENGTH = 64;
+const CLUSTER_RADIUS = 40;
 /** Farther than this from every store, the user is browsing another city. */
 const MAX_NEARBY_METERS = 25_000;
 
@@ -27,6 +29,12 @@ export function isNearby(store: { distanceMeters: number | null }): boolean {
   return store.distanceMeters !== null && store.distanceMeters <= MAX_NEARBY_METERS;
 }
 
+/** The `count` points that are nearest to `center` on the map. */
+export function findNearestPoints(points: readonly Point[], center: Point, count: number): Point[] {
+  const measureOffset = ({ lat, lng }: Point) => Math.hypot(lat - center.lat, lng - center.lng);
+  return [...points].sort((a, b) => measureOffset(a) - measureOffset(b)).slice(0, count);
+}
+
 /** The closest view of a map of `size` that shows a whole pin at each of `points` (at least 1). */
 export function fitViewport(points: readonly Point[], size: Size): Viewport {
   const positions = points.map((point) => projectPoint(point, 0));
@@ -35,8 +43,8 @@ export function fitViewport(points: readonly Point[], size: Size): Viewport {
   const [left, right] = [Math.min(...xValues), Math.max(...xValues)];
   const [top, bottom] = [Math.min(...yValues), Math.max(...yValues)];
   const scale = Math.min(
-    (size.width - PIN_SIZE.width * 1.25) / (right - left),
-    (size.height - PIN_SIZE.height * 1.25) / (bottom - top),
+    Math.max(MIN_FITTED_LENGTH, size.width - PIN_SIZE.width * 1.25) / (right - left),
+    Math.max(MIN_FITTED_LENGTH, size.height - PIN_SIZE.height * 1.25) / (bottom - top),
   );
   return {
     ...unprojectPoint({ x: (left + right) / 2, y: (top + bottom) / 2 }, 0),

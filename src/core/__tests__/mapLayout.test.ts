@@ -2,6 +2,7 @@ import { projectPoint } from '@/core/geography';
 import {
   createClusterIndex,
   dropOverlappingPins,
+  findNearestPoints,
   fitViewport,
   listMapFeatures,
 } from '@/core/mapLayout';
@@ -23,6 +24,18 @@ it('fits two points inside the map', () => {
 
 it('limits the zoom for a single point', () => {
   expect(fitViewport([STORE], SIZE).zoom).toBe(14.5);
+});
+
+it('gives a finite zoom for a map without a size', () => {
+  const { zoom } = fitViewport([STORE, DISTANT_STORE], { width: 0, height: 0 });
+
+  expect(Number.isFinite(zoom)).toBe(true);
+});
+
+it('finds the points nearest to a centre', () => {
+  const points = [DISTANT_STORE, NEIGHBOUR, STORE];
+
+  expect(findNearestPoints(points, STORE, 2)).toEqual([STORE, NEIGHBOUR]);
 });
 
 it('drops a pin that would cover an earlier one', () => {

@@ -28,13 +28,7 @@ export function MapPanel({ userPoint, markers, style, ...mapProps }: MapPanelPro
       {isOnline ? (
         <Map markers={[...userMarkers, ...markers]} {...mapProps} />
       ) : (
-        <Column
-          grow
-          gap="xs"
-          align="center"
-          justify="center"
-          style={{ paddingBottom: mapProps.bottomInset }}
-        >
+        <Column grow gap="xs" align="center" justify="center">
           <Icon icon={MapIcon} size={28} color="textSecondary" />
           <Typography variant="detail" color="textSecondary">
             {commonText.mapUnavailable}

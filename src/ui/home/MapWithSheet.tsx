@@ -13,7 +13,6 @@ const COLLAPSED_SHEET_HEIGHT = 120;
 const HANDLE_HEIGHT = 12;
 /** The share of the height that the map has when the screen opens. */
 const INITIAL_MAP_SHARE = 0.34;
-const MIN_FITTED_HEIGHT = 120;
 const SNAP_POINTS = [COLLAPSED_SHEET_HEIGHT, `${100 - INITIAL_MAP_SHARE * 100}%`, '100%'];
 const INITIAL_INDEX = 1;
 const EXPANDED_INDEX = 2;
@@ -49,7 +48,7 @@ export function MapWithSheet({ renderMap, children }: MapWithSheetProps) {
       <Animated.View style={[{ height: mapHeight }, slideStyle]}>
         {renderMap({
           size: { width, height: mapHeight },
-          initialSize: { width, height: Math.max(MIN_FITTED_HEIGHT, initialMapHeight) },
+          initialSize: { width, height: initialMapHeight },
           hiddenHeight: (mapHeight - (settledSheetTop ?? initialMapHeight)) / 2,
         })}
       </Animated.View>

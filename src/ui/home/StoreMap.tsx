@@ -4,9 +4,10 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { StoreSummary } from '@/api/schema';
-import type { Point, Viewport } from '@/core/geography';
+import type { Viewport } from '@/core/geography';
 import {
   createClusterIndex,
+  findNearestPoints,
   fitViewport,
   isNearby,
   listMapFeatures,
@@ -22,14 +23,15 @@ import { MapPin } from '@/ui/components/MapPin';
 import type { MapLayout } from '@/ui/home/MapWithSheet';
 import { SPACING } from '@/ui/theme/tokens';
 
-const FITTED_STORE_COUNT = 3;
+const NEARBY_STORE_COUNT = 5;
+const CENTRAL_STORE_COUNT = 15;
 
 interface StoreMapProps extends MapLayout {
   nearestStores: StoreSummary[];
   showsAffiliatedOnly: boolean;
 }
 
-/** Opens on the user and the nearest stores, or on the whole area from farther away. */
+/** Opens on the user and the nearest stores, or on the area's central stores from farther away. */
 export function StoreMap({ nearestStores, showsAffiliatedOnly, ...layout }: StoreMapProps) {
   const area = useArea();
   const userPoint = useUserPoint();
@@ -39,8 +41,8 @@ export function StoreMap({ nearestStores, showsAffiliatedOnly, ...layout }: Stor
     () => createClusterIndex(pins?.filter((pin) => pin.affiliated || !showsAffiliatedOnly) ?? []),
     [pins, showsAffiliatedOnly],
   );
-  const nearbyStores = nearestStores.filter(isNearby).slice(0, FITTED_STORE_COUNT);
-  const areaPoints: Point[] = pins?.length ? pins : [area];
+  const nearbyStores = nearestStores.filter(isNearby).slice(0, NEARBY_STORE_COUNT);
+  const areaPoints = pins?.length ? findNearestPoints(pins, area, CENTRAL_STORE_COUNT) : [area];
   const points = userPoint && nearbyStores.length > 0 ? [userPoint, ...nearbyStores] : areaPoints;
   const viewport = movedViewport ?? fitViewport(points, layout.initialSize);
 
