@@ -3,7 +3,7 @@ export const MIN_AMOUNT_PAISE = 100;
 /** Bounds typed amounts; the wallet's caps are far lower. */
 export const MAX_AMOUNT_PAISE = 100_000_000;
 
-const SUGGESTED_TOP_UPS_PAISE = [50_000, 100_000, 200_000, 500_000];
+const SUGGESTED_TOP_UPS_PAISE = [50_000, 100_000, 200_000];
 
 interface SpendingLimits {
   remainingPaise: number | null;

@@ -7,7 +7,7 @@ export const limitsText = {
   needsConnection: 'Connect to change this.',
 
   limitTitle: 'Monthly limit',
-  limitSubtitle: 'For orders, gifts and Scan & Pay',
+  limitSubtitle: 'Covers every wallet payment',
   spent: 'Spent this month',
   currentLimit: 'Your limit',
   remaining: (amount: string, date: string) => `${amount} left. Starts afresh on ${date}.`,
@@ -38,7 +38,7 @@ export const limitsText = {
   keepLimit: (limit: string) => `Keep it at ${limit}`,
 
   breakTitle: 'Take a break',
-  breakSubtitle: 'Self-exclusion, for as long as you choose',
+  breakSubtitle: 'Self-exclusion, a day or longer',
   breakEffects:
     'During a break you can’t pay or top up, and gifts to you go back to their senders. Your balance stays yours.',
   activeBreakTitle: 'You’re on a break',

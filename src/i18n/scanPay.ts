@@ -7,7 +7,7 @@ export const scanPayText = {
 
   paying: 'Paying',
   amount: 'Amount',
-  amountHint: 'Enter the amount that the counter tells you.',
+  amountHint: 'Ask the counter for your total.',
   pay: (amount?: string) => (amount ? `Pay ${amount}` : 'Pay'),
   confirmPayment: (amount: string, storeName: string) => ({
     title: `Pay ${amount} to ${storeName}?`,
@@ -21,8 +21,8 @@ export const scanPayText = {
   partlyRefunded: 'Paid, partly refunded',
   refunded: 'Refunded',
   reference: 'Reference',
-  referenceHint: 'The store sees the same reference at its counter.',
+  referenceHint: 'The store sees it at the counter too.',
   refundTitle: (amount: string) => `${amount} is back in your wallet`,
-  refundMessage: (time: string) => `The store refunded it on ${time}.`,
+  refundMessage: (time: string) => `Refunded ${time}`,
   getHelp: 'Get help with this payment',
 };

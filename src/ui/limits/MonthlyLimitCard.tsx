@@ -56,7 +56,6 @@ function PendingRaise({ limits, disabledReason }: LimitSectionProps) {
       <ErrorNotice error={cancellation.error} />
       <Button
         label={text.keepLimit(formatRupees(monthlyLimitPaise))}
-        variant="secondary"
         onPress={() => cancellation.mutate(monthlyLimitPaise)}
         isBusy={cancellation.isPending}
         isDisabled={disabledReason !== undefined}

@@ -35,12 +35,7 @@ export function BalanceCard({ wallet, onTopUp }: BalanceCardProps) {
         <Typography variant="detail" color="onFeatureSecondary">
           {text.balance}
         </Typography>
-        <Typography
-          variant="amountDisplay"
-          color="onFeature"
-          maxFontSizeMultiplier={1.2}
-          testID="wallet-balance"
-        >
+        <Typography variant="amountDisplay" color="onFeature" maxFontSizeMultiplier={1.2}>
           {wallet ? formatRupees(wallet.balancePaise) : '₹ –'}
         </Typography>
       </Column>
