@@ -1,3 +1,5 @@
+export const ORDER_LIFETIME_MS = 48 * 60 * 60_000;
+
 interface OrderState {
   status: 'Paid' | 'Ready' | 'Collected' | 'Cancelled' | 'Expired';
   expiresAt: string;

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 
 import type { ApiRequest } from '@/api/client';
 import type { OrderView, PageOrderView, StoreSummary } from '@/api/schema';
-import { CURSOR_PAGINATION } from '@/hooks/pagination';
+import { CURSOR_PAGINATION, flattenPages } from '@/hooks/pagination';
 import { useUserPoint } from '@/hooks/useUserPoint';
 import { useApi } from '@/providers/ServicesProvider';
 
@@ -44,6 +44,27 @@ export function usePastOrders() {
     ...CURSOR_PAGINATION,
     meta: { persist: true },
   });
+}
+
+/** The open orders and then the past ones, as one paged list. Either part shows without the other. */
+export function useAllOrders() {
+  const open = useOpenOrders();
+  const past = usePastOrders();
+  const pastOrders = past.data ? flattenPages(past.data) : [];
+  // An order that has just closed is in both lists until both are refetched.
+  const pastIds = new Set(pastOrders.map((order) => order.id));
+  const orders = [...(open.data ?? []).filter((order) => !pastIds.has(order.id)), ...pastOrders];
+  const isComplete = open.data !== undefined && past.data !== undefined;
+  return {
+    data: isComplete || orders.length > 0 ? orders : undefined,
+    dataUpdatedAt: open.dataUpdatedAt || past.dataUpdatedAt,
+    error: open.error ?? past.error,
+    isFetching: open.isFetching || past.isFetching,
+    refetch: () => Promise.all([open.refetch(), past.refetch()]),
+    hasNextPage: past.hasNextPage,
+    isFetchingNextPage: past.isFetchingNextPage,
+    fetchNextPage: past.fetchNextPage,
+  };
 }
 
 /** One order. Its entry in the open list is used while that is the more recent of the two. */

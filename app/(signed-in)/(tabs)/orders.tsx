@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/shell/NotFoundScreen';
+export { OrdersScreen as default } from '@/ui/orders/OrdersScreen';

@@ -17,6 +17,8 @@ interface OneTimeCodeFieldProps {
   phone: string;
   /** When the latest code was requested, by the phone's clock. */
   sentAt: number;
+  /** Digits that were entered before the field was last closed. */
+  initialCode?: string;
   /** Called with the digits so far, typed, pasted or read from the SMS. */
   onChange: (code: string) => void;
   onResend: () => void;
@@ -26,7 +28,7 @@ interface OneTimeCodeFieldProps {
 
 export function OneTimeCodeField({ phone, sentAt, onChange, ...props }: OneTimeCodeFieldProps) {
   const { sms } = useAdapters();
-  const [code, setCode] = useState('');
+  const [code, setCode] = useState(props.initialCode ?? '');
   const elapsedMs = Math.max(0, useNow(1000) - sentAt);
   const secondsUntilResend = Math.ceil((RESEND_DELAY_MS - elapsedMs) / 1000);
 
