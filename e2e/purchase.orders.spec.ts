@@ -106,23 +106,29 @@ test.describe('dry days', () => {
     },
   });
 
-  dryDayTest('a coming dry day shortens the time to collect', async ({ phone, backend, addDryDay }) => {
-    const purchase = await arrangePurchase(backend, { areaId });
-    await addDryDay(20);
-    await launchCart(phone, purchase);
-    await expect(phone.getText('Earlier than usual, because of a closure')).toBeVisible();
-    await phone.capture('purchase/cart-dry-day');
-  });
+  dryDayTest(
+    'a coming dry day shortens the time to collect',
+    async ({ phone, backend, addDryDay }) => {
+      const purchase = await arrangePurchase(backend, { areaId });
+      await addDryDay(20);
+      await launchCart(phone, purchase);
+      await expect(phone.getText('Earlier than usual, because of a closure')).toBeVisible();
+      await phone.capture('purchase/cart-dry-day');
+    },
+  );
 
-  dryDayTest('a dry day refunds an order and tells the customer', async ({ phone, backend, addDryDay }) => {
-    const { customer, store } = await arrangePurchase(backend, { areaId });
-    const order = await placeOrder(backend, customer, store, QUANTITIES);
-    await phone.launch({ account: customer, url: `/order/${order.id}` });
-    await expect(phone.getText('Order paid')).toBeVisible();
-    await addDryDay(-1);
-    await expect(phone.getText(/Reason: Assembly election/)).toBeVisible();
-    await phone.capture('purchase/order-cancelled');
-    expect(await backend.waitForSms(customer.user.phone, 2)).toContain('Rs 1,480 is back');
-    expect(await getBalancePaise(backend, customer)).toBe(BALANCE_PAISE);
-  });
+  dryDayTest(
+    'a dry day refunds an order and tells the customer',
+    async ({ phone, backend, addDryDay }) => {
+      const { customer, store } = await arrangePurchase(backend, { areaId });
+      const order = await placeOrder(backend, customer, store, QUANTITIES);
+      await phone.launch({ account: customer, url: `/order/${order.id}` });
+      await expect(phone.getText('Order paid')).toBeVisible();
+      await addDryDay(-1);
+      await expect(phone.getText(/Reason: Assembly election/)).toBeVisible();
+      await phone.capture('purchase/order-cancelled');
+      expect(await backend.waitForSms(customer.user.phone, 2)).toContain('Rs 1,480 is back');
+      expect(await getBalancePaise(backend, customer)).toBe(BALANCE_PAISE);
+    },
+  );
 });

@@ -22,7 +22,12 @@ test('cart and comparison', async ({ phone, backend }) => {
 });
 
 test('comparison with a missing drink', async ({ phone, backend }) => {
-  const whisky = { name: 'Nilgiri Cask Peated Single Malt Distillers Limited Edition 12', genre: 'whisky', volumeMl: 700, pricePaise: 92_000 } as const;
+  const whisky = {
+    name: 'Nilgiri Cask Peated Single Malt Distillers Limited Edition 12',
+    genre: 'whisky',
+    volumeMl: 700,
+    pricePaise: 92_000,
+  } as const;
   await launchCart(phone, await arrangePurchase(backend, { items: [whisky, BEER] }));
   await expect(phone.getText(/Collect by/)).toBeVisible();
   await phone.capture('purchase/cart-long-name');

@@ -35,7 +35,7 @@ export const ordersText = {
     title: 'Your order',
     help: 'Get help with this order',
     number: 'Order number',
- orderedAt: (time: string) => `Ordered ${time}`,
+    orderedAt: (time: string) => `Ordered ${time}`,
     qrLabel: 'Pickup code as a QR code',
     showWithId: 'Show this with your photo ID',
     quantity: (volume: string, qty: number) => `${volume} × ${qty}`,
@@ -50,7 +50,8 @@ export const ordersText = {
     cancelledWithReason: (reason: string) => `The store couldn’t hand it over. Reason: ${reason}`,
     notCollected: 'It wasn’t collected within 48 hours.',
     overdueTitle: 'The time to collect has passed',
-    overdueMessage: (amount: string) => `If you didn’t collect it, ${amount} returns to your wallet.`,
+    overdueMessage: (amount: string) =>
+      `If you didn’t collect it, ${amount} returns to your wallet.`,
     cancel: 'Cancel order',
     cancelNeedsConnection: 'Connect to cancel this order.',
     confirmCancellation: (amount: string) => ({

@@ -38,7 +38,11 @@ function CurrentCartCard({ cart, distanceMeters }: { cart: Cart; distanceMeters?
     <RowCard>
       <ListRow
         title={cart.store.name}
-        subtitle={joinDetails(compareText.currentCart, cartText.itemCount(countItems(cart.lines)), distance)}
+        subtitle={joinDetails(
+          compareText.currentCart,
+          cartText.itemCount(countItems(cart.lines)),
+          distance,
+        )}
         leading={<IconCircle icon={ShoppingBag} color="onPrimary" background="primary" />}
         trailing={<Typography variant="amount">{total}</Typography>}
       />

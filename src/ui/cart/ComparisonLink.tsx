@@ -17,7 +17,12 @@ export function ComparisonLink({ cart }: { cart: Cart }) {
 
   if (!saving) {
     return (
-      <Notice tone="neutral" icon={ArrowLeftRight} title={cartText.compare} onPress={openComparison} />
+      <Notice
+        tone="neutral"
+        icon={ArrowLeftRight}
+        title={cartText.compare}
+        onPress={openComparison}
+      />
     );
   }
   const { name, distanceMeters } = saving.offer;

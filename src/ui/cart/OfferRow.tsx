@@ -13,7 +13,11 @@ import { Typography } from '@/ui/components/Typography';
 function DifferenceBadge({ differencePaise }: { differencePaise: number }) {
   const amount = formatRupees(Math.abs(differencePaise));
   if (differencePaise < 0) return <Badge tone="success" label={compareText.cheaper(amount)} />;
-  return <Badge label={differencePaise > 0 ? compareText.moreExpensive(amount) : compareText.samePrice} />;
+  return (
+    <Badge
+      label={differencePaise > 0 ? compareText.moreExpensive(amount) : compareText.samePrice}
+    />
+  );
 }
 
 interface OfferRowProps {

@@ -115,8 +115,10 @@ describe('order again', () => {
 
   it('warns that it replaces the current cart', async () => {
     const cart = createCart({ ...STORE, name: 'Panagal Park Wines' }, [{ ...RUM, qty: 1 }]);
-    await launchSignedIn(createPhoneWithOrder(createClosedOrder('Expired')), ORDER_URL, (services) =>
-      services.storedValues.setValue(CART, cart),
+    await launchSignedIn(
+      createPhoneWithOrder(createClosedOrder('Expired')),
+      ORDER_URL,
+      (services) => services.storedValues.setValue(CART, cart),
     );
     await pressButton('Order again');
     expect(await screen.findByText(/replaces your cart from Panagal Park/)).toBeOnTheScreen();
