@@ -1,4 +1,11 @@
+import { MAX_PAUSE_DAY_COUNT, type PauseEndProblem } from '@/core/pause';
 import { formatCount } from '@/i18n/format';
+
+function describeRefunds(orderCount: number): string {
+  return orderCount === 0
+    ? ''
+    : ` ${formatCount(orderCount, 'order was', 'orders were')} refunded.`;
+}
 
 export const storeSettingsText = {
   licence: (licenceNumber: string) => `Licence or shop no. ${licenceNumber}`,
@@ -13,13 +20,11 @@ export const storeSettingsText = {
     title: openOrderCount > 0 ? formatCount(openOrderCount, 'open order') : 'No open orders now',
     message: 'Orders that can no longer be collected in time are cancelled and refunded.',
   }),
-  ordersRefunded: (count: number) => `${formatCount(count, 'order')} refunded`,
 
   qr: {
     title: 'Payment QR',
     summary: 'Show or print it for Scan & Pay',
     label: (storeName: string) => `Payment QR of ${storeName}`,
-    heading: 'Pay with Pegwise',
     instruction: 'Open Pegwise and tap Scan & Pay',
     staffHint: 'Each payment appears on your Counter. Check there, not on the customer’s phone.',
     share: 'Share for printing',
@@ -30,7 +35,7 @@ export const storeSettingsText = {
     title: 'Opening hours',
     hint: 'Tap a day to change its times.',
     save: 'Save hours',
-    saved: 'Hours saved',
+    saved: (orderCount: number) => `Hours saved.${describeRefunds(orderCount)}`,
     edit: 'Edit hours',
   },
 
@@ -38,10 +43,15 @@ export const storeSettingsText = {
     title: 'Pause store',
     summary: 'Close for a few hours or days',
     explanation: 'Customers see your store as closed until the time you choose.',
-    durations: { oneHour: '1 hour', threeHours: '3 hours', oneDay: '1 day', threeDays: '3 days' },
+    change: 'Change pause',
+    changeSummary: 'Reopen now, or choose another time',
+    duration: (hourCount: number) =>
+      hourCount < 24 ? formatCount(hourCount, 'hour') : formatCount(hourCount / 24, 'day'),
     endsAt: 'Reopen on',
-    endTooEarly: 'Choose a time in the future.',
-    endTooLate: (dayCount: number) => `A pause can last up to ${dayCount} days.`,
+    endProblems: {
+      past: 'Choose a time in the future.',
+      tooLate: `A pause can last up to ${MAX_PAUSE_DAY_COUNT} days.`,
+    } satisfies Record<PauseEndProblem, string>,
     reason: 'Reason',
     reasonHint: 'Customers see this.',
     reasonPlaceholder: 'Stock-taking, power cut…',
@@ -50,11 +60,11 @@ export const storeSettingsText = {
     confirmation: (time: string) => ({
       title: `Pause until ${time}?`,
       message: 'Orders that can no longer be collected are refunded. That can’t be undone.',
-      confirmLabel: 'Pause and refund',
+      confirmLabel: 'Yes, pause',
       isDestructive: true,
     }),
-    paused: 'Store paused',
+    paused: (orderCount: number) => `Store paused.${describeRefunds(orderCount)}`,
     resume: 'Reopen now',
-    resumed: 'Pause ended',
+    resumed: 'Pause ended.',
   },
 };

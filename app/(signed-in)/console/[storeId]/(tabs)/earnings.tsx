@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/shell/NotFoundScreen';
+export { EarningsScreen as default } from '@/ui/earnings/EarningsScreen';

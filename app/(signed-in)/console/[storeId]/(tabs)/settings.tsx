@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/shell/NotFoundScreen';
+export { StoreSettingsScreen as default } from '@/ui/storeSettings/StoreSettingsScreen';

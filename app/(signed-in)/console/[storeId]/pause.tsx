@@ -1,0 +1,1 @@
+export { PauseScreen as default } from '@/ui/storeSettings/PauseScreen';

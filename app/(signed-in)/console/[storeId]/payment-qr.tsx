@@ -1,0 +1,1 @@
+export { PaymentQrScreen as default } from '@/ui/storeSettings/PaymentQrScreen';

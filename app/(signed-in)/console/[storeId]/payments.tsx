@@ -1,0 +1,1 @@
+export { StorePaymentsScreen as default } from '@/ui/earnings/StorePaymentsScreen';
