@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/ui/shell/NotFoundScreen';
+export { GiftsScreen as default } from '@/ui/gifts/GiftsScreen';

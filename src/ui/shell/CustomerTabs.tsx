@@ -5,13 +5,15 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Wallet from 'lucide-react-native/icons/wallet';
 
+import { useGiftLanding } from '@/hooks/useGiftLanding';
+import { useUnseenGiftCount } from '@/hooks/useGifts';
 import { useWorkspace } from '@/hooks/useWorkspace';
 import { tabText } from '@/i18n/navigation';
 import { TabNavigator } from '@/ui/components/navigators';
 
-export function CustomerTabs() {
-  const { redirectRoute } = useWorkspace();
-  if (redirectRoute) return <Redirect href={redirectRoute} />;
+function ShoppingTabs() {
+  useGiftLanding();
+  const unseenGiftCount = useUnseenGiftCount();
   return (
     <TabNavigator
       items={[
@@ -19,8 +21,13 @@ export function CustomerTabs() {
         { routeName: 'orders', label: tabText.orders, icon: ReceiptText },
         { onAction: () => router.push('/scan'), label: tabText.scanPay, icon: ScanLine },
         { routeName: 'wallet', label: tabText.wallet, icon: Wallet },
-        { routeName: 'gifts', label: tabText.gifts, icon: Gift },
+        { routeName: 'gifts', label: tabText.gifts, icon: Gift, badgeCount: unseenGiftCount },
       ]}
     />
   );
+}
+
+export function CustomerTabs() {
+  const { redirectRoute } = useWorkspace();
+  return redirectRoute ? <Redirect href={redirectRoute} /> : <ShoppingTabs />;
 }
