@@ -8,6 +8,11 @@ interface GiftHistory {
   timeline: { status: string }[];
 }
 
+/** Fits a contact's name into the API's limit, which counts code points. */
+export function truncateGiftName(name: string): string {
+  return [...name.trim()].slice(0, MAX_GIFT_NAME_LENGTH).join('');
+}
+
 /** A gift is expired from `expiresAt` on, even in cached data or before the server's sweep. */
 export function getGiftState(gift: GiftHistory, now: number): GiftState {
   const hasEvent = (status: string) => gift.timeline.some((event) => event.status === status);

@@ -127,6 +127,22 @@ export function useGiftQuote({ productId, areaId, storeId }: GiftChoice) {
   });
 }
 
+/** The area's stores that stock the drink, affiliated or not. */
+export function useGiftStores({ productId, areaId }: GiftChoice) {
+  const api = useApi();
+  const point = useUserPoint();
+  return useInfiniteQuery({
+    queryKey: ['gift-stores', productId, areaId],
+    queryFn: productId
+      ? ({ pageParam: cursor }: { pageParam: string | undefined }) =>
+          api('get', '/products/{productId}/stores', {
+            params: { path: { productId }, query: { areaId, ...point, cursor } },
+          })
+      : skipToken,
+    ...CURSOR_PAGINATION,
+  });
+}
+
 export function useSendGift() {
   const api = useApi();
   const invalidateGifts = useInvalidateGifts();

@@ -153,6 +153,7 @@ export const sendGiftText = {
     deniedMessage: 'Allow it to pick a friend by name, or type their number.',
     blockedMessage: 'Turn it on in Settings to pick a friend by name, or type their number.',
     typeInstead: 'Contacts access is off, so type their number.',
+    enterNumber: 'Enter a number',
     noMobile: 'No Indian mobile number',
     numberCount: (count: number) => `${count} mobile numbers`,
     whichNumber: 'Which number?',
@@ -178,11 +179,12 @@ export const sendGiftText = {
   review: {
     title: 'Ready to send?',
     collectIn: (areaName: string) => `Collect in ${areaName}`,
-    collectBy: (storeCount: number, date: string) =>
-      `${formatCount(storeCount, 'store')} · by ${date} · photo ID needed`,
+    collectBy: (storeCount: number, date: string, minAge: number) =>
+      `${formatCount(storeCount, 'store')} · by ${date} · age ${minAge}+`,
+    differenceTitle: 'Any difference comes back',
     priceRange: (lowest: string, highest: string) =>
-      `Stores charge ${lowest} to ${highest}. You pay the highest, so your friend pays nothing. Any difference comes back to your wallet.`,
-    singlePrice: 'Your friend pays nothing. Any difference in price comes back to your wallet.',
+      `Stores charge ${lowest} to ${highest}. You pay the highest, so your friend pays nothing, and the rest returns to your wallet.`,
+    singlePrice: 'Your friend pays nothing. If the store charges less, the rest returns to your wallet.',
     refundPromise: 'If it’s declined or not collected, you get it all back.',
     pay: (amount: string) => `Pay ${amount} and send`,
   },

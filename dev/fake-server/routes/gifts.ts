@@ -26,7 +26,7 @@ const OPEN_GIFT = {
 
 export const RECEIVED_GIFT: ReceivedGift = {
   ...OPEN_GIFT,
-  id: createId(601),
+  id: createId(701),
   direction: 'received',
   code: 'R8TD5WHN',
   ofAge: true,
@@ -35,7 +35,7 @@ export const RECEIVED_GIFT: ReceivedGift = {
 
 export const SENT_GIFT: SentGift = {
   ...OPEN_GIFT,
-  id: createId(602),
+  id: createId(702),
   direction: 'sent',
   recipientName: 'Meera',
   recipientPhone: '+919840011223',

@@ -1,3 +1,4 @@
+import type { InfiniteData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Gift from 'lucide-react-native/icons/gift';
 import Send from 'lucide-react-native/icons/send';
@@ -115,7 +116,7 @@ export function GiftsScreen() {
   const now = useNow();
   return (
     <Screen isTab>
-      <QueryList<Parameters<typeof flattenPages<ListedGift>>[0], ListedGift>
+      <QueryList<InfiniteData<{ items: ListedGift[] }>, ListedGift>
         query={queries[direction]}
         getItems={flattenPages}
         getKey={(gift) => gift.id}
