@@ -184,7 +184,8 @@ export const sendGiftText = {
     differenceTitle: 'Any difference comes back',
     priceRange: (lowest: string, highest: string) =>
       `Stores charge ${lowest} to ${highest}. You pay the highest, so your friend pays nothing, and the rest returns to your wallet.`,
-    singlePrice: 'Your friend pays nothing. If the store charges less, the rest returns to your wallet.',
+    singlePrice:
+      'Your friend pays nothing. If the store charges less, the rest returns to your wallet.',
     refundPromise: 'If it’s declined or not collected, you get it all back.',
     pay: (amount: string) => `Pay ${amount} and send`,
   },

@@ -63,7 +63,7 @@ function AreaDrinks({ draft, steps }: StepProps) {
   return (
     <QueryList
       query={search}
-      getItems={flattenPages}
+      getItems={(data) => flattenPages(data)}
       getKey={(drink) => drink.productId}
       getGroup={search.data?.pages[0]?.closeMatches ? () => text.closeMatches : undefined}
       header={
