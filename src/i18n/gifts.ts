@@ -135,6 +135,7 @@ export const sendGiftText = {
     anyStore: (areaName: string) => `Any store in ${areaName}`,
     anyStoreDetail: (storeCount: number) =>
       storeCount === 1 ? '1 store has it' : `They choose from ${storeCount} stores`,
+    highestPrice: 'at most',
     suggest: 'Or suggest a store',
     unavailableTitle: 'This drink can’t be gifted here',
     unavailableMessage: 'No store here that takes Pegwise payments has it in stock.',
@@ -183,10 +184,9 @@ export const sendGiftText = {
       `${formatCount(storeCount, 'store')} · by ${date} · age ${minAge}+`,
     differenceTitle: 'Any difference comes back',
     priceRange: (lowest: string, highest: string) =>
-      `Stores charge ${lowest} to ${highest}. You pay the highest, so your friend pays nothing, and the rest returns to your wallet.`,
-    singlePrice:
-      'Your friend pays nothing. If the store charges less, the rest returns to your wallet.',
-    refundPromise: 'If it’s declined or not collected, you get it all back.',
+      `Stores charge ${lowest} to ${highest}. You pay the highest, so your friend pays nothing.`,
+    singlePrice: 'Your friend pays nothing. A lower price at the store is refunded.',
+    refundPromise: 'Not collected? You get it all back.',
     pay: (amount: string) => `Pay ${amount} and send`,
   },
 };

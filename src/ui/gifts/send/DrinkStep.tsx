@@ -1,7 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import Store from 'lucide-react-native/icons/store';
-import type { PropsWithChildren } from 'react';
+import { useMemo, type PropsWithChildren } from 'react';
 
+import { filterCatalogue, indexCatalogue } from '@/core/catalogue';
 import { formatRupees } from '@/core/money';
 import { flattenPages } from '@/hooks/pagination';
 import { useDrinkSearch } from '@/hooks/useDrinkSearch';
@@ -95,7 +96,7 @@ function AreaDrinks({ draft, steps }: StepProps) {
 function StoreDrinks({ draft, steps, storeId }: StepProps & { storeId: string }) {
   const store = useStore(storeId).data;
   const catalogue = useCatalogue(storeId);
-  const nameQuery = draft.drinkQuery.trim().toLowerCase();
+  const index = useMemo(() => indexCatalogue(catalogue.data?.items ?? []), [catalogue.data]);
 
   function selectDrink(productId: string): void {
     draft.update({ productId });
@@ -105,12 +106,7 @@ function StoreDrinks({ draft, steps, storeId }: StepProps & { storeId: string })
   return (
     <QueryList
       query={catalogue}
-      getItems={({ items }) =>
-        items.filter(
-          ({ name, genre }) =>
-            name.toLowerCase().includes(nameQuery) && genre === (draft.genre ?? genre),
-        )
-      }
+      getItems={() => filterCatalogue(index, draft.drinkQuery, draft.genre)}
       getKey={(drink) => drink.productId}
       header={
         <DrinkFilters draft={draft}>

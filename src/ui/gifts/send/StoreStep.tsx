@@ -62,7 +62,12 @@ export function StoreStep({ draft, steps }: StepProps) {
               <ProductRow
                 product={quote.product}
                 trailing={
-                  <Typography variant="amount">{formatRupees(quote.pricePaise)}</Typography>
+                  <>
+                    <Typography variant="caption" color="textSecondary">
+                      {text.highestPrice}
+                    </Typography>
+                    <Typography variant="amount">{formatRupees(quote.pricePaise)}</Typography>
+                  </>
                 }
               />
               <ListRow
