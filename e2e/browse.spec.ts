@@ -68,7 +68,7 @@ test('a genre shortcut leads through a drink to a store with price and distance'
     .first()
     .click();
 
-  await expect(phone.getText(/, Chennai · [\d.]+ k?m$/)).toBeVisible();
+  await expect(phone.getText(/^[\d.]+ k?m · .+, Chennai$/)).toBeVisible();
 });
 
 test('a drink that is out of stock says "No store nearby stocks this"', async ({
@@ -85,18 +85,17 @@ test('a drink that is out of stock says "No store nearby stocks this"', async ({
   await phone.capture('browse/search-empty');
 });
 
-test('pressing a cluster zooms in to its stores', async ({ phone, backend }) => {
-  await phone.launch({
-    account: await backend.createAccount(),
-    storedValues: { 'device:area': { ...MAHE, id: 'goa', name: 'Goa' } },
-  });
+test('pressing a cluster zooms in until its stores separate', async ({ phone, backend }) => {
+  // Two stores 20 m apart, at a point of their own in the sea off Chennai.
+  const point = { lat: 12.8 + randomInt(500) / 1000, lng: 80.35 + randomInt(500) / 1000 };
+  const store = await backend.createStore({ ...point, items: [] });
+  await backend.createStore({ ...point, lat: point.lat + 0.0002, items: [] });
+  await phone.launch({ account: await backend.createAccount(), device: { point } });
+  await expect(phone.getText(store.name)).toBeVisible();
 
-  await phone
-    .getButton(/^Zoom in on/)
-    .first()
-    .click();
+  await phone.getButton('Zoom in on 2 stores').first().click();
 
-  await expect(phone.getButton('Reset the map')).toBeVisible();
+  await expect(phone.getButton(`Map pin: ${store.name}`)).toBeInViewport();
 });
 
 test('Directions opens the maps app at the store', async ({ phone, backend }) => {

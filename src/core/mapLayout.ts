@@ -52,20 +52,25 @@ export function fitViewport(points: readonly Point[], size: Size): Viewport {
   };
 }
 
-/** Drops each point whose pin would cover the pin of an earlier one at `zoom`. */
-export function dropOverlappingPins<Item extends Point>(
+/** The points whose pins are wholly on the map and cover no pin of an earlier point. */
+export function selectVisiblePins<Item extends Point>(
   points: readonly Item[],
-  zoom: number,
+  viewport: Viewport,
+  size: Size,
 ): Item[] {
+  function isWithin(point: Point, other: Point, { width, height }: Size): boolean {
+    const position = projectPoint(point, viewport.zoom);
+    const { x, y } = projectPoint(other, viewport.zoom);
+    return Math.abs(position.x - x) < width && Math.abs(position.y - y) < height;
+  }
+  const maxOffset = {
+    width: (size.width - PIN_SIZE.width) / 2,
+    height: (size.height - PIN_SIZE.height) / 2,
+  };
   const keptPoints: Item[] = [];
   for (const point of points) {
-    const { x, y } = projectPoint(point, zoom);
-    const overlaps = keptPoints
-      .map((keptPoint) => projectPoint(keptPoint, zoom))
-      .some(
-        (kept) => Math.abs(kept.x - x) < PIN_SIZE.width && Math.abs(kept.y - y) < PIN_SIZE.height,
-      );
-    if (!overlaps) keptPoints.push(point);
+    const overlaps = keptPoints.some((keptPoint) => isWithin(point, keptPoint, PIN_SIZE));
+    if (!overlaps && isWithin(point, viewport, maxOffset)) keptPoints.push(point);
   }
   return keptPoints;
 }

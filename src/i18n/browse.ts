@@ -75,7 +75,7 @@ export const drinkText = {
     return `${formatRupees(lowestPaise)}${upperBound} ${browseText.inStores(storeCount)}`;
   },
   outOfStock: 'Out of stock',
-  unitPrice: (pricePaise: number) => `${formatRupees(pricePaise)} / 100 ml`,
+  unitPrice: (pricePaise: number) => `${formatRupees(pricePaise)}/100 ml`,
   drinkAtStore: (drinkName: string, storeName: string) => `${drinkName} at ${storeName}`,
   pricePin: (price: string, storeName: string) => `Map pin: ${price} at ${storeName}`,
   notStockedMessage: 'Save it to check again later, or look for something similar.',

@@ -26,3 +26,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
   };
 });
+
+// FlashList sets its state in an animation frame, outside act; here the frame runs at once.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks'),
+  useUnmountAwareAnimationFrame: () => ({
+    requestAnimationFrame: (callback: FrameRequestCallback) => callback(Date.now()),
+  }),
+}));

@@ -1,10 +1,10 @@
 import { projectPoint } from '@/core/geography';
 import {
   createClusterIndex,
-  dropOverlappingPins,
   findNearestPoints,
   fitViewport,
   listMapFeatures,
+  selectVisiblePins,
 } from '@/core/mapLayout';
 
 const SIZE = { width: 390, height: 200 };
@@ -38,11 +38,11 @@ it('finds the points nearest to a centre', () => {
   expect(findNearestPoints(points, STORE, 2)).toEqual([STORE, NEIGHBOUR]);
 });
 
-it('drops a pin that would cover an earlier one', () => {
-  expect(dropOverlappingPins([STORE, NEIGHBOUR, DISTANT_STORE], 13)).toEqual([
-    STORE,
-    DISTANT_STORE,
-  ]);
+it.each([
+  ['would cover an earlier one', NEIGHBOUR],
+  ['is beyond the edge', DISTANT_STORE],
+])('drops a pin that %s', (_name, point) => {
+  expect(selectVisiblePins([STORE, point], { ...STORE, zoom: 13 }, SIZE)).toEqual([STORE]);
 });
 
 it('clusters neighbours and leaves out stores beyond the edge', () => {

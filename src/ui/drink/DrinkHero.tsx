@@ -10,7 +10,6 @@ import { drinkText } from '@/i18n/browse';
 import { commonText } from '@/i18n/common';
 import { formatVolume } from '@/i18n/format';
 import { Bottle, useGenreColor } from '@/ui/components/Bottle';
-import { ChipScroller } from '@/ui/components/Chip';
 import { IconButton } from '@/ui/components/IconButton';
 import { Column, Row } from '@/ui/components/Layout';
 import { PressableSurface } from '@/ui/components/PressableSurface';
@@ -79,7 +78,7 @@ export function DrinkHero({ product, sizes, onSelectSize }: DrinkHeroProps) {
           </Column>
         )}
       </Row>
-      <ChipScroller>
+      <Row role="radiogroup" gap="sm" wrap>
         {sizes.map((size) => (
           <SizeOption
             key={size.productId}
@@ -88,7 +87,7 @@ export function DrinkHero({ product, sizes, onSelectSize }: DrinkHeroProps) {
             onPress={() => onSelectSize(size.productId)}
           />
         ))}
-      </ChipScroller>
+      </Row>
     </Column>
   );
 }
@@ -129,11 +128,12 @@ function SizeOption({ size, isSelected, onPress }: SizeOptionProps) {
 
 const styles = StyleSheet.create({
   hero: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  bottle: { marginEnd: SPACING.lg },
+  bottle: { marginEnd: SPACING.sm },
   size: {
+    flexGrow: 1,
+    maxWidth: '50%',
     alignItems: 'center',
-    paddingVertical: SPACING.xs + 2,
-    paddingHorizontal: SPACING.md,
+    padding: SPACING.xs,
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },

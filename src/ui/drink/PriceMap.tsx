@@ -2,24 +2,24 @@ import { router } from 'expo-router';
 import { useWindowDimensions } from 'react-native';
 
 import type { ProductStore } from '@/api/schema';
-import { dropOverlappingPins, fitViewport, isNearby } from '@/core/mapLayout';
+import { fitViewport, isNearby, selectVisiblePins } from '@/core/mapLayout';
 import { formatRupees } from '@/core/money';
 import { useUserPoint } from '@/hooks/useUserPoint';
 import { drinkText } from '@/i18n/browse';
 import { MapPanel } from '@/ui/components/MapPanel';
 import { MapPin } from '@/ui/components/MapPin';
 
-const MAP_HEIGHT = 150;
-const MAX_PIN_COUNT = 5;
+const MAP_HEIGHT = 170;
+const FITTED_STORE_COUNT = 2;
 
-/** The prices of the first stores of the list. The first store is highlighted. */
+/** Prices around the first stores of the list. The first store is highlighted. */
 export function PriceMap({ stores }: { stores: ProductStore[] }) {
-  const { width } = useWindowDimensions();
+  const size = { width: useWindowDimensions().width, height: MAP_HEIGHT };
   const userPoint = useUserPoint();
-  const firstStores = stores.slice(0, MAX_PIN_COUNT);
+  const firstStores = stores.slice(0, FITTED_STORE_COUNT);
   const userPoints = userPoint && firstStores.some(isNearby) ? [userPoint] : [];
-  const viewport = fitViewport([...userPoints, ...firstStores], { width, height: MAP_HEIGHT });
-  const markers = dropOverlappingPins(firstStores, viewport.zoom).map((store, index) => {
+  const viewport = fitViewport([...userPoints, ...firstStores], size);
+  const markers = selectVisiblePins(stores, viewport, size).map((store, index) => {
     const price = formatRupees(store.pricePaise);
     const element = (
       <MapPin

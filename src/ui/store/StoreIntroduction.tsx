@@ -29,7 +29,7 @@ export function StoreIntroduction({ store }: { store: StoreDetail }) {
       <Column gap="xs">
         <Typography variant="title">{store.name}</Typography>
         <Typography variant="detail" color="textSecondary">
-          {joinDetails(`${store.address}, ${store.areaName}`, distance)}
+          {joinDetails(distance, `${store.address}, ${store.areaName}`)}
         </Typography>
       </Column>
       <Layout gap="sm">

@@ -97,7 +97,7 @@ describe('drink', () => {
   it('shows the price per 100 ml', async () => {
     await launchSignedIn(createTestPhone(), DRINK_URL);
 
-    expect(await screen.findByText('₹112 / 100 ml')).toBeOnTheScreen();
+    expect(await screen.findByText('₹112/100 ml')).toBeOnTheScreen();
   });
 
   it('offers Add only at affiliated stores', async () => {
