@@ -20,6 +20,6 @@ export function createFakeServer(user: UserView): FakeServer {
   registerGiftsRoutes(server);
   registerConsoleRoutes(server);
   registerAdminRoutes(server);
-  registerSupportRoutes(server);
+  registerSupportRoutes(server, user);
   return server;
 }

@@ -3,6 +3,7 @@ import { router, Stack, type Href } from 'expo-router';
 import type { PaymentKind } from '@/api/schema';
 import { useCart } from '@/hooks/useCart';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useMapTelemetrySync } from '@/hooks/useMapTelemetry';
 import { usePaymentRecovery } from '@/hooks/usePayment';
 import { useProfileRefresh, useUser } from '@/hooks/useSession';
 import { useUserPointRefresh } from '@/hooks/useUserPoint';
@@ -24,6 +25,7 @@ function BackgroundSync() {
   useProfileRefresh();
   useUserPointRefresh();
   useLiveUpdates();
+  useMapTelemetrySync();
   usePaymentRecovery((kind, resourceId) => {
     if (resourceId === null) return showToast(commonText.lastPaymentNotMade);
     if (kind === 'order') void setCart(null);

@@ -1,0 +1,31 @@
+export const feedbackText = {
+  title: 'Feedback',
+  topics: {
+    app: {
+      heading: 'How is Pegwise for you?',
+      message: 'Your feedback goes straight to the team.',
+      commentLabel: 'Tell us more (optional)',
+      commentPlaceholder: 'What works, and what should be better?',
+      send: 'Send feedback',
+      thanks: 'Your feedback helps us decide what to improve next.',
+    },
+    city: {
+      heading: 'Where should we go next?',
+      message: 'Tell us your city. We count every request when we plan new areas.',
+      commentLabel: 'Anything else? (optional)',
+      commentPlaceholder: 'A neighbourhood or a store you’d like to see',
+      send: 'Send request',
+      thanks: 'We’ve counted your request for your city.',
+    },
+  },
+  city: 'Your city',
+  cityRequired: 'Enter your city.',
+  rating: 'Rating',
+  ratingPrompt: 'Tap a star',
+  ratingRequired: 'Choose a rating from 1 to 5.',
+  ratingNames: ['Bad', 'Not great', 'Okay', 'Good', 'Excellent'],
+  ratingOption: (rating: number, name: string) => `${rating} of 5, ${name}`,
+  supportTitle: 'Need an answer?',
+  supportMessage: 'For a problem with an order or your wallet, write to support.',
+  thanksTitle: 'Thank you',
+};
