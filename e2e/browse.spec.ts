@@ -86,14 +86,14 @@ test('a drink that is out of stock says "No store nearby stocks this"', async ({
 });
 
 test('pressing a cluster zooms in until its stores separate', async ({ phone, backend }) => {
-  // Two stores 20 m apart, at a point of their own in the sea off Chennai.
-  const point = { lat: 12.8 + randomInt(500) / 1000, lng: 80.35 + randomInt(500) / 1000 };
+  // Two stores 20 m apart, at a random point that is far from every other store.
+  const point = { lat: 8 + randomInt(8000) / 1000, lng: 82 + randomInt(8000) / 1000 };
   const store = await backend.createStore({ ...point, items: [] });
   await backend.createStore({ ...point, lat: point.lat + 0.0002, items: [] });
   await phone.launch({ account: await backend.createAccount(), device: { point } });
   await expect(phone.getText(store.name)).toBeVisible();
 
-  await phone.getButton('Zoom in on 2 stores').first().click();
+  await phone.getButton('Zoom in on 2 stores').click();
 
   await expect(phone.getButton(`Map pin: ${store.name}`)).toBeInViewport();
 });

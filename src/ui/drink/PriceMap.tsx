@@ -10,7 +10,7 @@ import { MapPanel } from '@/ui/components/MapPanel';
 import { MapPin } from '@/ui/components/MapPin';
 
 const MAP_HEIGHT = 170;
-const FITTED_STORE_COUNT = 2;
+const FITTED_STORE_COUNT = 3;
 
 /** Prices around the first stores of the list. The first store is highlighted. */
 export function PriceMap({ stores }: { stores: ProductStore[] }) {

@@ -24,12 +24,14 @@ export function StoreIntroduction({ store }: { store: StoreDetail }) {
   const isLargeText = useIsLargeText();
   const Layout = isLargeText ? Column : Row;
   const distance = store.distanceMeters !== null && formatDistance(store.distanceMeters);
+  const { address, areaName } = store;
+  const fullAddress = address.includes(areaName) ? address : `${address}, ${areaName}`;
   return (
     <Column gap="sm">
       <Column gap="xs">
         <Typography variant="title">{store.name}</Typography>
         <Typography variant="detail" color="textSecondary">
-          {joinDetails(distance, `${store.address}, ${store.areaName}`)}
+          {joinDetails(distance, fullAddress)}
         </Typography>
       </Column>
       <Layout gap="sm">
