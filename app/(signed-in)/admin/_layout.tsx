@@ -1,1 +1,4 @@
-export { Slot as default } from 'expo-router';
+export { AdminNavigator as default } from '@/ui/admin/AdminNavigator';
+
+/** A screen that a link opens gets the tabs underneath it. */
+export const unstable_settings = { anchor: '(tabs)' };

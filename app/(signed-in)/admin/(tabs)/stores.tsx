@@ -1,0 +1,1 @@
+export { AdminStoresScreen as default } from '@/ui/admin/stores/AdminStoresScreen';

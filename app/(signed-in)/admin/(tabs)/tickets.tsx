@@ -1,0 +1,1 @@
+export { AdminTicketsScreen as default } from '@/ui/admin/tickets/AdminTicketsScreen';

@@ -1,0 +1,1 @@
+export { AdminAreasScreen as default } from '@/ui/admin/areas/AdminAreasScreen';

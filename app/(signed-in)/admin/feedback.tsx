@@ -1,0 +1,1 @@
+export { AdminFeedbackScreen as default } from '@/ui/admin/feedback/AdminFeedbackScreen';

@@ -1,0 +1,1 @@
+export { LateTopUpsScreen as default } from '@/ui/admin/payouts/LateTopUpsScreen';

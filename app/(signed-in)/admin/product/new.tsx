@@ -1,0 +1,1 @@
+export { ProductFormScreen as default } from '@/ui/admin/products/ProductFormScreen';

@@ -1,0 +1,1 @@
+export { AdminProductsScreen as default } from '@/ui/admin/products/AdminProductsScreen';

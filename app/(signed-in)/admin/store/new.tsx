@@ -1,0 +1,1 @@
+export { NewStoreScreen as default } from '@/ui/admin/stores/StoreFormScreen';

@@ -1,0 +1,1 @@
+export { WalletCapsScreen as default } from '@/ui/admin/payouts/WalletCapsScreen';

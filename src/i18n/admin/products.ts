@@ -1,0 +1,18 @@
+export const adminProductText = {
+  title: 'Drinks',
+  search: 'Search drinks',
+  emptyTitle: 'No drinks found',
+  emptyMessage: 'Try another spelling, or add the drink.',
+  add: 'Add drink',
+  edit: 'Edit drink',
+  save: 'Save drink',
+  saved: 'Drink saved',
+  unnamed: 'New drink',
+  name: 'Name',
+  nameHint: 'As on the label, without the size.',
+  genre: 'Type',
+  genreRequired: 'Choose the type of drink.',
+  volume: 'Size in ml',
+  volumeInvalid: 'Enter a size from 50 to 50,000 ml.',
+  editEffect: 'A change shows in every store that lists this drink.',
+};

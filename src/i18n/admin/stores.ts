@@ -1,0 +1,78 @@
+import { formatCount } from '@/i18n/format';
+
+export const adminStoreText = {
+  title: 'Stores',
+  search: 'Name, address or licence',
+  overchargeFilter: 'Asked to pay extra',
+  emptyTitle: 'No stores found',
+  emptyMessage: 'Try other words or filters, or add the store.',
+  notAffiliated: 'Pay at counter',
+  reportCount: (count: number) => formatCount(count, 'report'),
+
+  detailTitle: 'Store',
+  licence: (licenceNumber: string) => `Licence ${licenceNumber}`,
+  overchargeCount: (count: number) => `Asked to pay extra on ${formatCount(count, 'order')}`,
+  noOvercharge: 'No reports of being asked to pay extra',
+  reportsTitle: 'Asked to pay extra',
+  console: 'Stock and counter',
+  consoleDetail: 'Prices, QR, hours and earnings',
+  historyDetail: 'Edits, prices and imports',
+
+  payments: 'Payments',
+  affiliated: 'Affiliated',
+  affiliatedDetail: 'Takes orders, gifts and Scan & Pay',
+  notAffiliatedDetail: 'Listed with prices only',
+  confirmStartAffiliation: {
+    title: 'Affiliate this store?',
+    message: 'Customers can order, redeem gifts and pay there at once.',
+    confirmLabel: 'Affiliate store',
+  },
+  confirmEndAffiliation: (openOrderCount: number) => ({
+    title: 'End the affiliation?',
+    message: `${
+      openOrderCount === 0 ? 'Any open orders' : formatCount(openOrderCount, 'open order')
+    } will be cancelled and refunded. The store stays listed as “Pay at counter”.`,
+    confirmLabel: 'End affiliation',
+    isDestructive: true,
+  }),
+  rotateQr: 'Replace payment QR',
+  rotateQrDetail: 'If the printed one was lost or misused',
+  confirmRotateQr: {
+    title: 'Replace the payment QR?',
+    message: 'Every printed copy stops working at once. The store must print the new one.',
+    confirmLabel: 'Replace QR',
+    isDestructive: true,
+  },
+  qrRotated: 'Payment QR replaced',
+
+  staff: 'Staff',
+  addStaff: 'Add staff',
+  addStaffHint: 'They need no account yet. Someone who works at another store moves to this one.',
+  assignStaff: 'Add to this store',
+  noStaff: 'Nobody can hand over orders here yet',
+  notSignedIn: 'Hasn’t signed in yet',
+  removeStaff: (person: string) => `Remove ${person}`,
+  confirmRemoveStaff: (person: string) => ({
+    title: `Remove ${person}?`,
+    message: 'They lose access to this store at once, and keep their own account.',
+    confirmLabel: 'Remove',
+    isDestructive: true,
+  }),
+
+  add: 'Add store',
+  edit: 'Edit store',
+  save: 'Save store',
+  saved: 'Store saved',
+  area: 'Area',
+  areaRequired: 'Choose the store’s area.',
+  name: 'Store name',
+  address: 'Address',
+  licenceNumber: 'Licence or shop number',
+  coordinates: 'Coordinates',
+  coordinatesExample: '13.0418, 80.2341',
+  coordinatesHint: 'Long-press the store in a maps app, then paste the two numbers here.',
+  coordinatesInvalid: 'Enter latitude and longitude, like 13.0418, 80.2341.',
+  pin: 'Store pin',
+  hours: 'Opening hours',
+  hoursEffect: 'Open orders that the new hours make impossible to collect are refunded.',
+};
