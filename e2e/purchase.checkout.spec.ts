@@ -6,12 +6,12 @@ import {
   confirmPayment,
   createUniqueDrink,
   editStock,
-  getBalancePaise,
+  enterOrderCode,
   launchCart,
   listOrders,
-  requestOrderCode,
   RUM,
 } from './support/purchase';
+import { answerPaymentPage, getBalancePaise } from './support/wallet';
 
 test('Acceptance check 5, short balance: a top-up is offered and no order is created', async ({
   phone,
@@ -26,13 +26,26 @@ test('Acceptance check 5, short balance: a top-up is offered and no order is cre
   expect(await listOrders(backend, purchase.customer)).toEqual([]);
 });
 
+test('a top-up of the shortfall returns to the intact cart', async ({ phone, backend }) => {
+  const purchase = await arrangePurchase(backend, { balancePaise: 100_000 });
+  await launchCart(phone, purchase);
+  await phone.getButton('Top up ₹480 and continue').click();
+  await phone.getButton('Add ₹480').click();
+  await answerPaymentPage(phone, 'Succeed');
+  await phone.getButton('Done').click();
+  await enterOrderCode(phone, backend, purchase);
+  await confirmPayment(phone);
+  await expect(phone.getText('Order paid')).toBeVisible();
+  expect(await getBalancePaise(backend, purchase.customer)).toBe(0);
+});
+
 test('a price that changes at checkout is shown, then charged with the same code', async ({
   phone,
   backend,
 }) => {
   const purchase = await arrangePurchase(backend);
   await launchCart(phone, purchase);
-  await requestOrderCode(phone);
+  await enterOrderCode(phone, backend, purchase);
   await phone.capture('purchase/confirmation');
   await editStock(backend, purchase, 0, { pricePaise: 90_000 });
   await editStock(backend, purchase, 1, { inStock: false });
@@ -61,7 +74,7 @@ test('one tap moves the cart to a cheaper store', async ({ phone, backend }) => 
   await launchCart(phone, purchase);
   await phone.getText('Same cart for ₹60 less').click();
   await phone.getText(cheaperStore.name).click();
-  await requestOrderCode(phone);
+  await enterOrderCode(phone, backend, purchase);
   await confirmPayment(phone);
   await expect(phone.getText('Order paid')).toBeVisible();
   expect(await listOrders(backend, purchase.customer)).toMatchObject([
@@ -87,7 +100,7 @@ for (const recovery of ['reconnect', 'restart']) {
   }) => {
     const purchase = await arrangePurchase(backend);
     await launchCart(phone, purchase);
-    await requestOrderCode(phone);
+    await enterOrderCode(phone, backend, purchase);
     await phone.setDevice({ network: 'responses-lost' });
     await confirmPayment(phone);
     await expect(phone.getText(/We lost the connection while paying/)).toBeVisible();

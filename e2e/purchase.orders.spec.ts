@@ -6,11 +6,11 @@ import {
   BALANCE_PAISE,
   collectOrder,
   editStock,
-  getBalancePaise,
   launchCart,
   QUANTITIES,
   readPickupCode,
 } from './support/purchase';
+import { getBalancePaise } from './support/wallet';
 
 test('Acceptance check 7, expiry refund: an order left for 48 hours is refunded', async ({
   phone,
@@ -91,7 +91,7 @@ test.describe('dry days', () => {
   // A closure covers the whole area, so these tests cannot overlap.
   test.describe.configure({ mode: 'default' });
 
-  const areaId = 'mahe';
+  const areaId = 'vijayawada';
   const dryDayTest = test.extend<{ addDryDay: (startHours: number) => Promise<void> }>({
     async addDryDay({ backend }, provide) {
       const admin = await backend.createAccount({ role: 'admin' });

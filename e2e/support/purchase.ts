@@ -1,7 +1,5 @@
 import { randomInt } from 'node:crypto';
 
-import { expect } from '@playwright/test';
-
 import type { OrderView, SignInResult, StockPage } from '@/api/schema';
 
 import type { Backend, CreatedStore, StockedDrink } from './backend';
@@ -64,10 +62,11 @@ export function launchCart(phone: Phone, { customer, storedValues }: Purchase): 
   return phone.launch({ account: customer, url: '/cart', storedValues });
 }
 
-/** Presses Pay and waits until the code has been read from the SMS. */
-export async function requestOrderCode(phone: Phone): Promise<void> {
+/** Presses Pay and types the code of the customer's message number `smsCount`. */
+export async function enterOrderCode(phone: Phone, backend: Backend, { customer }: Purchase, smsCount = 1): Promise<void> {
   await phone.getButton(/^Pay ₹/).click();
-  await expect(phone.getField('6-digit code')).toHaveValue(/^\d{6}$/);
+  const message = await backend.waitForSms(customer.user.phone, smsCount);
+  await phone.getField('6-digit code').fill(message.slice(0, 6));
 }
 
 export function confirmPayment(phone: Phone): Promise<void> {
@@ -96,10 +95,6 @@ export async function editStock(
 
 export async function collectOrder(backend: Backend, { staff, store }: Purchase, code: string) {
   await backend.call('POST', `/stores/${store.id}/handover/collect`, { as: staff, data: { code } });
-}
-
-export async function getBalancePaise(backend: Backend, customer: SignInResult): Promise<number> {
-  return (await backend.call('GET', '/wallet', { as: customer })).balancePaise;
 }
 
 export async function listOrders(backend: Backend, customer: SignInResult): Promise<OrderView[]> {

@@ -6,7 +6,7 @@ import type { CheckoutCart, OrderRequest } from '@/api/schema';
 import type { Cart } from '@/core/cart';
 import { useCart } from '@/hooks/useCart';
 import { getOrderKey } from '@/hooks/useOrders';
-import { usePayment, usePaymentDisabledReason } from '@/hooks/usePayment';
+import { usePayment } from '@/hooks/usePayment';
 import { ignoreRecentCode } from '@/hooks/useSignIn';
 import { useApi } from '@/providers/ServicesProvider';
 
@@ -14,11 +14,6 @@ import { useApi } from '@/providers/ServicesProvider';
 const CODE_REUSE_MS = 9 * 60_000;
 
 type RefusalHandler = (storeId: string, error: unknown) => void;
-
-interface SentCode {
-  sentAt: number;
-  reusableUntil: number;
-}
 
 function createCheckoutCart({ store, lines }: Cart): CheckoutCart {
   const items = lines.map(({ productId, qty, pricePaise }) => ({ productId, qty, pricePaise }));
@@ -74,15 +69,13 @@ export function useCheckout(
   const queryClient = useQueryClient();
   const [, setCart] = useCart();
   const payment = useOrderPayment();
-  const disabledReason = usePaymentDisabledReason();
-  const [sentCode, setSentCode] = useState<SentCode | null>(null);
+  const [requestedAt, setRequestedAt] = useState(0);
+  const [reusableUntil, setReusableUntil] = useState(0);
   const [code, setCode] = useState('');
   const [cartToConfirm, setCartToConfirm] = useState<Cart | null>(null);
 
   function handleFailure(error: unknown): void {
-    if (hasErrorCode(error, 'code_expired', 'code_locked')) {
-      setSentCode((current) => current && { ...current, reusableUntil: 0 });
-    }
+    if (hasErrorCode(error, 'code_expired', 'code_locked')) setReusableUntil(0);
     if (!isCodeError(error)) setCartToConfirm(null);
     onRefusal(cart.store.id, error);
     void queryClient.invalidateQueries({ queryKey: ['wallet'] });
@@ -91,10 +84,7 @@ export function useCheckout(
   const codeRequest = useMutation({
     mutationFn: (body: CheckoutCart) =>
       api('post', '/orders/request-code', { body }).catch(ignoreRecentCode),
-    onSuccess() {
-      setSentCode({ sentAt: Date.now(), reusableUntil: Date.now() + CODE_REUSE_MS });
-      setCode('');
-    },
+    onSuccess: () => setReusableUntil(Date.now() + CODE_REUSE_MS),
     onError: handleFailure,
   });
 
@@ -103,15 +93,18 @@ export function useCheckout(
     if (payment.isError) payment.reset();
   }
 
-  function startConfirmation(): void {
+  function requestCode(): void {
     clearErrors();
-    if (sentCode && Date.now() < sentCode.reusableUntil) return setCartToConfirm(cart);
-    codeRequest.mutate(createCheckoutCart(cart), { onSuccess: () => setCartToConfirm(cart) });
+    setCode('');
+    setRequestedAt(Date.now());
+    codeRequest.mutate(createCheckoutCart(cart));
   }
 
-  function resendCode(): void {
-    clearErrors();
-    codeRequest.mutate(createCheckoutCart(cart));
+  /** The step opens before the response, because Android reads only an SMS that it is awaiting. */
+  function startConfirmation(): void {
+    setCartToConfirm(cart);
+    if (Date.now() < reusableUntil) clearErrors();
+    else requestCode();
   }
 
   function changeCode(newCode: string): void {
@@ -119,29 +112,29 @@ export function useCheckout(
     setCode(newCode);
   }
 
-  async function payForCart(): Promise<void> {
-    clearErrors();
-    const orderId = await payment
-      .mutateAsync({ ...createCheckoutCart(cart), code })
-      .catch(handleFailure);
-    if (!orderId) return;
+  function finishOrder(orderId: string): void {
     void queryClient.invalidateQueries({ queryKey: ['orders'] });
     onPaid(orderId);
-    await setCart(null);
+    void setCart(null);
   }
 
-  const error = payment.error ?? codeRequest.error;
-  const isResolved = hasErrorCode(error, 'payment_unconfirmed') && disabledReason === undefined;
+  function payForCart(): void {
+    clearErrors();
+    const request = { ...createCheckoutCart(cart), code };
+    payment.mutate(request, { onSuccess: finishOrder, onError: handleFailure });
+  }
+
   return {
-    /** Null outside the confirmation step. Any change to the cart ends that step. */
-    sentAt: cartToConfirm === cart && sentCode ? sentCode.sentAt : null,
+    /** Any change to the cart ends the confirmation step. */
+    isConfirming: cartToConfirm === cart,
+    requestedAt,
     code,
-    error: isResolved ? null : error,
+    error: payment.error ?? codeRequest.error,
     isRequestingCode: codeRequest.isPending,
     isPaying: payment.isPending,
     startConfirmation,
     cancelConfirmation: () => setCartToConfirm(null),
-    resendCode,
+    requestCode,
     changeCode,
     payForCart,
     clearErrors,

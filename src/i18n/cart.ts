@@ -24,7 +24,7 @@ export const cartText = {
   },
   confirmation: {
     title: 'Confirm your order',
-    message: (phone: string) => `Enter the code we sent to ${phone}.`,
+    message: (phone: string) => `Enter the code from our SMS to ${phone}.`,
     pay: (amount: string) => `Confirm and pay ${amount}`,
   },
 };

@@ -43,7 +43,7 @@ export const ordersText = {
     notOpeningMessage: (time: string) => `The order expires ${time}, and you get a full refund.`,
     paidInFull: 'Paid in full',
     paidInFullMessage: (amount: string) =>
-      `You paid ${amount} from your wallet. The store may not charge more for these drinks.`,
+      `You paid ${amount} from your wallet. The store can’t charge more for these drinks.`,
     reportOvercharge: 'I was asked to pay extra',
     refunded: (amount: string) => `${amount} is back in your wallet`,
     cancelledByCustomer: 'You cancelled this order.',

@@ -36,7 +36,7 @@ function FilledCart({ cart, changes, refreshCart }: FilledCartProps) {
 
   const footer = (
     <>
-      {checkout.sentAt === null && <ErrorNotice error={checkout.error} isPayment />}
+      {!checkout.isConfirming && <ErrorNotice error={checkout.error} isPayment />}
       <PayButton
         amountPaise={totalPaise}
         label={cartText.pay(formatRupees(totalPaise))}
@@ -64,8 +64,8 @@ function FilledCart({ cart, changes, refreshCart }: FilledCartProps) {
         </Typography>
         <HealthWarning />
       </ScrollContent>
-      {checkout.sentAt !== null && (
-        <ConfirmationSheet cart={cart} checkout={checkout} sentAt={checkout.sentAt} />
+      {checkout.isConfirming && (
+        <ConfirmationSheet cart={cart} checkout={checkout} />
       )}
     </Screen>
   );

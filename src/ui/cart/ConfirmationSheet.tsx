@@ -21,11 +21,10 @@ const text = cartText.confirmation;
 interface ConfirmationSheetProps {
   cart: Cart;
   checkout: Checkout;
-  sentAt: number;
 }
 
 /** A code that is read from the SMS only fills the field: paying always takes a press. */
-export function ConfirmationSheet({ cart, checkout, sentAt }: ConfirmationSheetProps) {
+export function ConfirmationSheet({ cart, checkout }: ConfirmationSheetProps) {
   const { phone } = useUser();
   const disabledReason = usePaymentDisabledReason();
   const total = formatRupees(computeTotalPaise(cart.lines));
@@ -42,10 +41,10 @@ export function ConfirmationSheet({ cart, checkout, sentAt }: ConfirmationSheetP
       <Typography color="textSecondary">{text.message(formatPhone(phone))}</Typography>
       <OneTimeCodeField
         phone={phone}
-        sentAt={sentAt}
+        sentAt={checkout.requestedAt}
         initialCode={checkout.code}
         onChange={checkout.changeCode}
-        onResend={checkout.resendCode}
+        onResend={checkout.requestCode}
         isResending={checkout.isRequestingCode}
         error={checkout.error ? getPaymentErrorText(checkout.error) : undefined}
       />

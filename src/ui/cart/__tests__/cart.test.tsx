@@ -96,6 +96,17 @@ describe('checkout', () => {
     expect(phone.server.getRequests('post', '/orders')).toEqual([]);
   });
 
+  it('reads an SMS that arrives before the response to its request', async () => {
+    const phone = createTestPhone();
+    let sendResponse = () => {};
+    phone.server.handle('post', '/orders/request-code', () => new Promise((resolve) => (sendResponse = () => resolve(Response.json({})))));
+    await launchWithCart(phone);
+    await pressButton('Pay ₹1,480');
+    await act(async () => phone.receiveSms(`${VALID_CODE} confirms your Pegwise order.`));
+    await act(async () => sendResponse());
+    expect(screen.getByDisplayValue(VALID_CODE)).toBeOnTheScreen();
+  });
+
   it('empties the cart and opens the order after payment', async () => {
     const { storedValues } = await launchWithCart(createTestPhone());
     await payWithCode(VALID_CODE);
