@@ -64,9 +64,7 @@ function FilledCart({ cart, changes, refreshCart }: FilledCartProps) {
         </Typography>
         <HealthWarning />
       </ScrollContent>
-      {checkout.isConfirming && (
-        <ConfirmationSheet cart={cart} checkout={checkout} />
-      )}
+      {checkout.isConfirming && <ConfirmationSheet cart={cart} checkout={checkout} />}
     </Screen>
   );
 }

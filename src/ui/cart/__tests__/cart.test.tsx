@@ -99,7 +99,11 @@ describe('checkout', () => {
   it('reads an SMS that arrives before the response to its request', async () => {
     const phone = createTestPhone();
     let sendResponse = () => {};
-    phone.server.handle('post', '/orders/request-code', () => new Promise((resolve) => (sendResponse = () => resolve(Response.json({})))));
+    phone.server.handle(
+      'post',
+      '/orders/request-code',
+      () => new Promise((resolve) => (sendResponse = () => resolve(Response.json({})))),
+    );
     await launchWithCart(phone);
     await pressButton('Pay ₹1,480');
     await act(async () => phone.receiveSms(`${VALID_CODE} confirms your Pegwise order.`));
