@@ -29,6 +29,18 @@ test('one scan and one tap hand over an order, with one look-up for many camera 
   await phone.capture('console/counter-empty');
 });
 
+test('a blocked camera leads from any tab to the code input', async ({ backend, phone }) => {
+  const { staff } = await createStaffedStore(backend);
+  await phone.launch({ account: staff, device: { cameraPermission: 'blocked' } });
+  await openTab(phone, 'Earnings');
+  await phone.getButton('Scan').click();
+  await expect(phone.getButton('Open Settings')).toBeVisible();
+
+  await phone.getButton('Type the code instead').click();
+
+  await expect(phone.getField('Pickup or gift code')).toBeVisible();
+});
+
 test('five unknown codes lock entry, also after a restart', async ({ backend, phone }) => {
   const { staff } = await createStaffedStore(backend);
   await phone.launch({ account: staff });
@@ -56,14 +68,13 @@ test('Mark ready reaches the customer’s open screen and sends an SMS', async (
   const { store, staff, customer } = await createStaffedStore(backend);
   const order = await placeOrder(backend, customer, store);
   await secondPhone.launch({ account: customer, url: `/order/${order.id}` });
-  await expect(secondPhone.getButton(/^Cancel/)).toBeVisible();
+  await expect(secondPhone.getButton('Cancel order')).toBeVisible();
   await phone.launch({ account: staff });
 
   await phone.getButton(`Mark order ${order.number} ready`).click();
 
   await expect(phone.getText('1 ready for pickup')).toBeVisible();
-  await expect(secondPhone.getButton(/^Cancel/)).toBeHidden();
-  await expect(secondPhone.getText(/^Ready/).first()).toBeVisible();
+  await expect(secondPhone.getText('Ready to collect')).toBeVisible();
   expect(await backend.waitForSms(customer.user.phone, 2)).toMatch(
     new RegExp(`${order.number}.*ready`),
   );

@@ -5,7 +5,7 @@ export const priceListText = {
   title: 'Price list',
   importTitle: 'Update every price at once',
   importMessage:
-    'Choose a CSV or Excel (XLSX) file of up to 5 MB. You’ll see what changes before anything is saved.',
+    'Choose a CSV or Excel (XLSX) file of up to 5\u00A0MB. You’ll see what changes before anything is saved.',
   exampleLabel: 'A file needs a name, a size and a price',
   exampleRows: [
     ['Name', 'Size', 'MRP'],

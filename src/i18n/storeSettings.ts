@@ -1,6 +1,9 @@
 import { MAX_PAUSE_DAY_COUNT, type PauseEndProblem } from '@/core/pause';
 import { formatCount } from '@/i18n/format';
 
+const REFUND_CONSEQUENCE =
+  'Orders that can no longer be collected are refunded. That can’t be undone.';
+
 function describeRefunds(orderCount: number): string {
   return orderCount === 0
     ? ''
@@ -23,7 +26,7 @@ export const storeSettingsText = {
 
   qr: {
     title: 'Payment QR',
-    summary: 'Show or print it for Scan & Pay',
+    summary: 'Show it or print it',
     label: (storeName: string) => `Payment QR of ${storeName}`,
     instruction: 'Open Pegwise and tap Scan & Pay',
     staffHint: 'Each payment appears on your Counter. Check there, not on the customer’s phone.',
@@ -37,11 +40,16 @@ export const storeSettingsText = {
     save: 'Save hours',
     saved: (orderCount: number) => `Hours saved.${describeRefunds(orderCount)}`,
     edit: 'Edit hours',
+    confirmation: {
+      title: 'Change your opening hours?',
+      message: REFUND_CONSEQUENCE,
+      confirmLabel: 'Yes, change them',
+    },
   },
 
   pause: {
     title: 'Pause store',
-    summary: 'Close for a few hours or days',
+    summary: 'Close for a while',
     explanation: 'Customers see your store as closed until the time you choose.',
     change: 'Change pause',
     changeSummary: 'Reopen now, or choose another time',
@@ -59,7 +67,7 @@ export const storeSettingsText = {
     update: 'Update pause',
     confirmation: (time: string) => ({
       title: `Pause until ${time}?`,
-      message: 'Orders that can no longer be collected are refunded. That can’t be undone.',
+      message: REFUND_CONSEQUENCE,
       confirmLabel: 'Yes, pause',
       isDestructive: true,
     }),

@@ -6,17 +6,15 @@ import { formatRupees } from '@/core/money';
 import { joinDetails } from '@/i18n/format';
 import { priceListText as text } from '@/i18n/priceList';
 import { Badge } from '@/ui/components/Badge';
-import { Chip } from '@/ui/components/Chip';
+import { Chip, ChipScroller } from '@/ui/components/Chip';
 import { GroupLabel } from '@/ui/components/Headings';
 import { IconCircle } from '@/ui/components/Icon';
-import { Row } from '@/ui/components/Layout';
 import { ListRow } from '@/ui/components/ListRow';
 import { Notice } from '@/ui/components/Notice';
 import { ProductRow } from '@/ui/components/ProductRow';
 import { QueryList } from '@/ui/components/QueryList';
 import type { QueryState } from '@/ui/components/QueryView';
 import { Typography } from '@/ui/components/Typography';
-import { SPACING } from '@/ui/theme/tokens';
 
 const GROUPS = ['changed', 'new', 'rejected', 'unchanged'] as const;
 
@@ -90,7 +88,7 @@ export function ChangeList({ query, changes, header }: ChangeListProps) {
           {changes.largeChangeCount > 0 && (
             <Notice title={text.largeChanges(changes.largeChangeCount)} />
           )}
-          <Row wrap style={{ columnGap: SPACING.sm }}>
+          <ChipScroller>
             {GROUPS.map((option) => (
               <Chip
                 key={option}
@@ -99,7 +97,7 @@ export function ChangeList({ query, changes, header }: ChangeListProps) {
                 onPress={() => setGroup(option)}
               />
             ))}
-          </Row>
+          </ChipScroller>
           {rows.length < rowCount && (
             <GroupLabel>{text.truncated(rows.length, rowCount)}</GroupLabel>
           )}

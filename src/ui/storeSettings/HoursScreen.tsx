@@ -19,7 +19,7 @@ const text = storeSettingsText.hours;
 const schema = z.object({ hours: weeklyHoursSchema });
 
 function HoursForm({ settings }: { settings: StoreSettings }) {
-  const { showToast } = usePrompts();
+  const { confirmAction, showToast } = usePrompts();
   const { saveHours } = useScheduleChanges(settings.id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
@@ -28,15 +28,16 @@ function HoursForm({ settings }: { settings: StoreSettings }) {
   const { field, fieldState } = useController({ control, name: 'hours' });
   const allowLeaving = useDiscardConfirmation(formState.isDirty);
 
-  const submitHours = handleSubmit(({ hours }) =>
+  const submitHours = handleSubmit(async ({ hours }) => {
+    if (settings.openOrderCount > 0 && !(await confirmAction(text.confirmation))) return;
     saveHours.mutate(hours, {
       onSuccess({ cancelledOrderCount }) {
         showToast(text.saved(cancelledOrderCount));
         allowLeaving();
         navigateBack();
       },
-    }),
-  );
+    });
+  });
 
   return (
     <Screen

@@ -36,6 +36,15 @@ describe('settings', () => {
     expect(await screen.findByText('Open on at least one day.')).toBeOnTheScreen();
   });
 
+  it('asks before new hours can cancel an open order', async () => {
+    await openConsole(createTestPhone(STAFF), 'hours');
+    await pressControl('switch', 'Open on Sunday');
+
+    await pressButton('Save hours');
+
+    expect(await screen.findByText('Change your opening hours?')).toBeOnTheScreen();
+  });
+
   it('asks before unsaved hours are discarded', async () => {
     await openConsole(createTestPhone(STAFF), 'hours');
     await pressControl('switch', 'Open on Sunday');
