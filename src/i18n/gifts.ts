@@ -182,6 +182,8 @@ export const sendGiftText = {
     collectIn: (areaName: string) => `Collect in ${areaName}`,
     collectBy: (storeCount: number, date: string, minAge: number) =>
       `${formatCount(storeCount, 'store')} · by ${date} · age ${minAge}+`,
+    chosenStore: 'The store you chose',
+    listedFirst: 'Listed first for your friend',
     differenceTitle: 'Any difference comes back',
     priceRange: (lowest: string, highest: string) =>
       `Stores charge ${lowest} to ${highest}. You pay the highest, so your friend pays nothing.`,

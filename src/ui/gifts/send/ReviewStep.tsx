@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Store from 'lucide-react-native/icons/store';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 
@@ -7,6 +8,7 @@ import type { GiftQuote } from '@/api/schema';
 import { formatRupees } from '@/core/money';
 import { formatPhone } from '@/core/phone';
 import { useSendGift } from '@/hooks/useGifts';
+import { useStore } from '@/hooks/useStore';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { formatDate } from '@/i18n/format';
 import { giftText, sendGiftText } from '@/i18n/gifts';
@@ -36,6 +38,17 @@ function describePrice({ lowestPricePaise, pricePaise }: GiftQuote): string {
   return lowestPricePaise < pricePaise
     ? text.priceRange(formatRupees(lowestPricePaise), formatRupees(pricePaise))
     : text.singlePrice;
+}
+
+function SuggestedStoreRow({ storeId }: { storeId: string }) {
+  const store = useStore(storeId).data;
+  return (
+    <ListRow
+      leading={<IconCircle icon={Store} />}
+      title={store?.name ?? text.chosenStore}
+      subtitle={text.listedFirst}
+    />
+  );
 }
 
 export function ReviewStep({ draft, steps, quoteQuery, recipient, onSent }: ReviewStepProps) {
@@ -111,6 +124,7 @@ export function ReviewStep({ draft, steps, quoteQuery, recipient, onSent }: Revi
               quote.area.minAge,
             )}
           />
+          {draft.storeId && <SuggestedStoreRow storeId={draft.storeId} />}
         </RowCard>
         <PaymentSummary totalPaise={quote.pricePaise} />
         <Notice
