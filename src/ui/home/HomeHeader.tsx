@@ -15,7 +15,7 @@ import { Column, Row } from '@/ui/components/Layout';
 import { PressableSurface } from '@/ui/components/PressableSurface';
 import { Typography } from '@/ui/components/Typography';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useIsLargeText, useTheme } from '@/ui/theme/useTheme';
 
 /** The header is pinned, so its text grows less than the text that scrolls. */
 const PINNED_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
@@ -58,7 +58,9 @@ export function HomeHeader({ isNearStores, hidesSearch }: HomeHeaderProps) {
   );
 }
 
+/** With large text only the icon shows, which leaves the area's name its room. */
 function BalancePill() {
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const wallet = useWallet().data;
   const balance = wallet && formatRupees(wallet.balancePaise);
@@ -69,7 +71,7 @@ function BalancePill() {
       style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}
     >
       <Icon icon={Wallet} size={18} />
-      {balance ? (
+      {balance && !isLargeText ? (
         <Typography variant="amount" {...PINNED_TEXT}>
           {balance}
         </Typography>
