@@ -26,7 +26,8 @@ LOCK_WAIT_QUERY = text(
 
 
 async def wait_until_lock_is_awaited(resources):
-    async with asyncio.timeout(10), resources.autocommit_engine.connect() as connection:
+    engine = resources.engine.execution_options(isolation_level="AUTOCOMMIT")
+    async with asyncio.timeout(10), engine.connect() as connection:
         while not await connection.scalar(LOCK_WAIT_QUERY):  # noqa: ASYNC110 (polls PostgreSQL)
             await asyncio.sleep(0.01)
 

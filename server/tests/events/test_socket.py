@@ -6,7 +6,7 @@ import pytest
 
 from pegwise.auth.models import Role, User
 from pegwise.events import connection
-from pegwise.events.publisher import Topic, get_store_channel, get_user_channel, send_event
+from pegwise.events.publisher import Topic, get_store_channel, get_user_channel, send_events
 from pegwise.main import create_app, create_openapi_document
 from tests.support.event_sockets import (
     connect_socket,
@@ -45,7 +45,7 @@ def short_ping_interval(monkeypatch):
 
 
 async def test_user_receives_own_event(resources, customer, websocket):
-    await send_event(resources.redis, get_user_channel(customer.id), Topic.WALLET)
+    await send_events(resources.redis, [(get_user_channel(customer.id), Topic.WALLET)])
 
     assert await receive_message(websocket) == {"type": "event", "topic": "wallet"}
 
@@ -53,8 +53,8 @@ async def test_user_receives_own_event(resources, customer, websocket):
 async def test_user_receives_no_event_of_another_user(resources, factory, customer, websocket):
     other_customer = await factory.create_customer()
 
-    await send_event(resources.redis, get_user_channel(other_customer.id), Topic.GIFTS)
-    await send_event(resources.redis, get_user_channel(customer.id), Topic.WALLET)
+    await send_events(resources.redis, [(get_user_channel(other_customer.id), Topic.GIFTS)])
+    await send_events(resources.redis, [(get_user_channel(customer.id), Topic.WALLET)])
 
     assert (await receive_message(websocket))["topic"] == "wallet"
 
@@ -63,8 +63,8 @@ async def test_staff_receive_events_of_own_store_only(resources, factory, server
     store, other_store = await factory.create_store(), await factory.create_store()
 
     async with subscribe_to_events(server.port, await factory.create_staff(store)) as websocket:
-        await send_event(resources.redis, get_store_channel(other_store.id), Topic.ORDERS)
-        await send_event(resources.redis, get_store_channel(store.id), Topic.HANDOVER)
+        await send_events(resources.redis, [(get_store_channel(other_store.id), Topic.ORDERS)])
+        await send_events(resources.redis, [(get_store_channel(store.id), Topic.HANDOVER)])
 
         assert (await receive_message(websocket))["topic"] == "handover"
 
@@ -75,10 +75,10 @@ async def test_store_events_stop_after_staff_role_is_removed(resources, factory,
 
     async with subscribe_to_events(server.port, staff) as websocket:
         await factory.update_row(User, staff.id, role=Role.CUSTOMER, store_id=None)
-        await send_event(resources.redis, get_user_channel(staff.id), Topic.ACCOUNT)
+        await send_events(resources.redis, [(get_user_channel(staff.id), Topic.ACCOUNT)])
         await receive_message(websocket)
-        await send_event(resources.redis, get_store_channel(store.id), Topic.HANDOVER)
-        await send_event(resources.redis, get_user_channel(staff.id), Topic.WALLET)
+        await send_events(resources.redis, [(get_store_channel(store.id), Topic.HANDOVER)])
+        await send_events(resources.redis, [(get_user_channel(staff.id), Topic.WALLET)])
 
         assert (await receive_message(websocket))["topic"] == "wallet"
 
@@ -154,7 +154,7 @@ async def test_events_resume_after_redis_outage(resources, server, customer, web
     await wait_until(is_connected)
 
     async with subscribe_to_events(server.port, customer) as new_websocket:
-        await send_event(resources.redis, get_user_channel(customer.id), Topic.WALLET)
+        await send_events(resources.redis, [(get_user_channel(customer.id), Topic.WALLET)])
 
         assert (await receive_message(new_websocket))["topic"] == "wallet"
 

@@ -88,13 +88,17 @@ class Shop:
         return await self.post("/gifts/redeem", body, self.staff)
 
 
-@pytest.fixture
-async def shop(client, factory, sms):
+async def create_shop(client, factory, sms):
     store = await factory.create_store()
     product = await factory.create_product("Harbour Dark Rum")
     await factory.create_stock_item(store, product, PRICE_PAISE)
     customer = await factory.create_customer(balance_paise=BALANCE_PAISE)
     return Shop(client, sms, store, product, customer, await factory.create_staff(store))
+
+
+@pytest.fixture
+async def shop(client, factory, sms):
+    return await create_shop(client, factory, sms)
 
 
 @pytest.fixture

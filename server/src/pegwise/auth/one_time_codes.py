@@ -1,9 +1,9 @@
 """Six-digit codes sent by SMS, each bound to a phone number and a purpose."""
 
-import hmac
 import secrets
 from datetime import datetime, timedelta
 
+from sqlalchemy import bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 
 from pegwise.auth.errors import (
@@ -30,6 +30,19 @@ SMS_FORMATTERS = {
     CodePurpose.SIGN_IN: format_sign_in_code_sms,
     CodePurpose.ORDER: format_order_code_sms,
 }
+
+# A locked record has no code_hash, so it never matches.
+CONSUME_STATEMENT = (
+    update(OneTimeCode)
+    .where(
+        OneTimeCode.phone == bindparam("owner_phone"),
+        OneTimeCode.purpose == bindparam("code_purpose"),
+        OneTimeCode.code_hash == bindparam("entered_hash"),
+        OneTimeCode.expires_at > bindparam("now"),
+    )
+    .values(code_hash=None, failure_count=0)
+    .returning(OneTimeCode.phone)
+)
 
 
 def hash_code(unit: UnitOfWork, phone: str, purpose: CodePurpose, code: str) -> str:
@@ -74,15 +87,20 @@ async def consume_code(unit: UnitOfWork, phone: str, purpose: CodePurpose, code:
 
     A wrong code commits the transaction to keep the failure count: call this before any write.
     """
+    parameters = {
+        "owner_phone": phone,
+        "code_purpose": purpose,
+        "entered_hash": hash_code(unit, phone, purpose, code),
+        "now": unit.now,
+    }
+    if await unit.fetch_rows(CONSUME_STATEMENT, parameters):
+        return
+
     record = await unit.session.get(OneTimeCode, (phone, purpose), with_for_update=True)
     if record:
         check_not_locked(record, unit.now)
     if record is None or record.code_hash is None or record.expires_at <= unit.now:
         raise CodeExpiredError("No valid code exists for this phone; request a new one.")
-    if hmac.compare_digest(record.code_hash, hash_code(unit, phone, purpose, code)):
-        record.code_hash = None
-        record.failure_count = 0
-        return
 
     record.failure_count += 1
     if record.failure_count >= MAX_FAILURE_COUNT:

@@ -1,14 +1,14 @@
 from typing import Annotated
-from uuid import UUID
 
 import orjson
-from fastapi import APIRouter, Header, Path, Query, Response
+from fastapi import APIRouter, Header, Query, Response
 
 from pegwise.auth.dependencies import CurrentUser, StoreIdPath
 from pegwise.catalogue.availability import load_product_detail, load_product_store_page
 from pegwise.catalogue.schemas import (
     CatalogueItem,
     ProductDetail,
+    ProductIdPath,
     ProductStore,
     ProductStoreParameters,
 )
@@ -27,8 +27,6 @@ from pegwise.stores.browsing import (
 )
 
 router = APIRouter(tags=["catalogue"])
-
-ProductIdPath = Annotated[UUID, Path(alias="productId")]
 
 
 @router.get(

@@ -1,11 +1,15 @@
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
+
+from fastapi import Path
 
 from pegwise.areas.schemas import OptionalCoordinates
 from pegwise.catalogue.models import Genre
 from pegwise.core.schemas import ApiModel
 from pegwise.stores.browsing import AreaParameters, OffsetPageParameters
 from pegwise.stores.summary import StoreSummary
+
+ProductIdPath = Annotated[UUID, Path(alias="productId")]
 
 
 class ProductSummary(ApiModel):

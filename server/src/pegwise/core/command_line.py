@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pegwise.core.database import create_database_engine
@@ -24,3 +25,12 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) 
             await engine.dispose()
 
     return asyncio.run(run_operation())
+
+
+def vacuum_tables(*table_names: str) -> None:
+    async def run_vacuum(session: AsyncSession) -> None:
+        # VACUUM cannot run inside a transaction block.
+        connection = await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        await connection.execute(text(f"VACUUM ANALYZE {', '.join(table_names)}"))
+
+    run_in_transaction(run_vacuum)

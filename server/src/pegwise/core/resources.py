@@ -21,7 +21,6 @@ REDIS_TIMEOUT_SECONDS = 2
 class Resources:
     settings: Settings
     engine: AsyncEngine
-    autocommit_engine: AsyncEngine
     redis: Redis
     sms_sender: SmsSender
     ip_locator: IpLocator
@@ -41,7 +40,6 @@ def create_resources(settings: Settings) -> Resources:
     return Resources(
         settings=settings,
         engine=engine,
-        autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
         redis=Redis.from_url(
             str(settings.redis_url),
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,

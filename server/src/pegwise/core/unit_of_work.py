@@ -21,11 +21,13 @@ class UnitOfWork:
     session: AsyncSession
     now: datetime
     after_commit_jobs: list[Job] = field(default_factory=list)
+    # (channel, topic) pairs that `events.publisher` sends after the commit.
+    pending_events: list[tuple[str, str]] = field(default_factory=list)
 
     async def fetch_rows(
         self, statement: Executable, parameters: Mapping[str, object]
     ) -> Sequence[Row[*tuple[Any, ...]]]:
-        """Read plain rows without the ORM's overhead. Pending objects are not flushed first."""
+        """Run `statement` without the ORM's overhead. Pending objects are not flushed first."""
         connection = await self.session.connection()
         return (await connection.execute(statement, parameters)).all()
 
@@ -33,7 +35,7 @@ class UnitOfWork:
         await self.session.commit()
         for job in self.after_commit_jobs:
             self.resources.background_jobs.start_job(job)
-        self.after_commit_jobs.clear()
+        self.after_commit_jobs, self.pending_events = [], []
 
 
 @asynccontextmanager

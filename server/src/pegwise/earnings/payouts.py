@@ -10,6 +10,7 @@ from sqlalchemy import select
 from pegwise.audit.service import record_audit_entry
 from pegwise.core.clock import get_local_date
 from pegwise.core.errors import NotFoundError, ProblemError
+from pegwise.core.spreadsheets import escape_cell
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.earnings.models import Statement, StatementStatus
 from pegwise.earnings.queries import build_conditions, build_statement_views
@@ -44,11 +45,6 @@ class StatementAlreadyPaidError(ProblemError):
 class StatementExportTooLargeError(ProblemError):
     status = 422
     code = "statement_export_too_large"
-
-
-def escape_cell(text: str) -> str:
-    """Keep a spreadsheet from reading `text` as a formula."""
-    return f"'{text}" if text.startswith(("=", "+", "-", "@", "\t", "\r")) else text
 
 
 async def build_statement_csv(unit: UnitOfWork, query: StatementFilter) -> str:

@@ -1,6 +1,7 @@
 """Live updates. An event only names what the app should refetch; it carries no data."""
 
 import logging
+from collections.abc import Sequence
 from enum import StrEnum
 from functools import partial
 from uuid import UUID
@@ -33,18 +34,28 @@ def get_store_channel(store_id: UUID) -> str:
     return f"{CHANNEL_PREFIX}store:{store_id}"
 
 
-async def send_event(redis: Redis, channel: str, topic: Topic) -> None:
+async def send_events(redis: Redis, events: Sequence[tuple[str, str]]) -> None:
+    """Publish each (channel, topic) pair, all in one round trip."""
+    pipeline = redis.pipeline(transaction=False)
+    for channel, topic in events:
+        pipeline.publish(channel, topic)
     try:
-        await redis.publish(channel, topic.value)
+        await pipeline.execute()
     except RedisError as error:
-        logger.warning("Event %s was not published: %s", topic, error)
+        logger.warning("%d events were not published: %s", len(events), error)
+
+
+def publish_event(unit: UnitOfWork, channel: str, topic: Topic) -> None:
+    if not unit.pending_events:
+        unit.after_commit_jobs.append(
+            partial(send_events, unit.resources.redis, unit.pending_events)
+        )
+    unit.pending_events.append((channel, topic.value))
 
 
 def publish_user_event(unit: UnitOfWork, user_id: UUID, topic: Topic) -> None:
-    channel = get_user_channel(user_id)
-    unit.after_commit_jobs.append(partial(send_event, unit.resources.redis, channel, topic))
+    publish_event(unit, get_user_channel(user_id), topic)
 
 
 def publish_store_event(unit: UnitOfWork, store_id: UUID, topic: Topic) -> None:
-    channel = get_store_channel(store_id)
-    unit.after_commit_jobs.append(partial(send_event, unit.resources.redis, channel, topic))
+    publish_event(unit, get_store_channel(store_id), topic)

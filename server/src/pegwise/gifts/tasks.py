@@ -6,8 +6,7 @@ from pegwise.core.unit_of_work import open_unit_of_work
 from pegwise.gifts.models import Gift, GiftStatus, RefundCause
 from pegwise.gifts.refunds import refund_gifts
 
-# Each gift publishes three events at once, and the Redis pool holds 100 connections.
-BATCH_SIZE = 25
+BATCH_SIZE = 100
 
 
 async def expire_due_gifts(resources: Resources) -> None:
@@ -22,7 +21,6 @@ async def expire_due_gifts(resources: Resources) -> None:
             )
             gifts = (await unit.session.scalars(statement)).all()
             await refund_gifts(unit, gifts, RefundCause.EXPIRED)
-        await resources.background_jobs.wait_until_idle()
         if len(gifts) < BATCH_SIZE:
             return
 

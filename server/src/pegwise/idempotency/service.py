@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 
 from fastapi import Header
 from pydantic import BaseModel
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from pegwise.core.errors import ProblemError
@@ -14,6 +15,10 @@ from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.idempotency.models import IdempotencyRecord, PaymentKind
 
 KEY_PATTERN = r"^[!-~]{1,128}$"
+
+INSERT_STATEMENT = (
+    insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
+)
 
 IdempotencyKey = Annotated[str, Header(alias="Idempotency-Key", pattern=KEY_PATTERN)]
 
@@ -30,22 +35,14 @@ async def insert_or_load_record(
     key: str,
     request_hash: str | None,
     resource_id: UUID | None,
-) -> IdempotencyRecord:
-    """The insert waits for a concurrent transaction that holds the same key."""
-    record = await unit.session.scalar(
-        insert(IdempotencyRecord)
-        .values(
-            user_id=user_id,
-            kind=kind,
-            key=key,
-            request_hash=request_hash,
-            resource_id=resource_id,
-            created_at=unit.now,
-        )
-        .on_conflict_do_nothing()
-        .returning(IdempotencyRecord)
-    )
-    return record or await unit.session.get_one(IdempotencyRecord, (user_id, kind, key))
+) -> tuple[str | None, UUID | None]:
+    """Return the stored request_hash and resource_id, after any transaction that holds the key."""
+    values = {"user_id": user_id, "kind": kind, "key": key, "created_at": unit.now}
+    outcome = {"request_hash": request_hash, "resource_id": resource_id}
+    if await unit.fetch_rows(INSERT_STATEMENT, values | outcome):
+        return request_hash, resource_id
+    record = await unit.session.get_one(IdempotencyRecord, (user_id, kind, key))
+    return record.request_hash, record.resource_id
 
 
 async def create_once(
@@ -59,20 +56,25 @@ async def create_once(
     """Call `create_resource` with a new id unless `key` was used, and return the resource's id."""
     request_hash = compute_keyed_hash(unit.resources.settings, "request", request.model_dump_json())
     new_id = uuid4()
-    record = await insert_or_load_record(unit, user_id, kind, key, request_hash, new_id)
-    if record.resource_id is None or record.request_hash != request_hash:
+    stored_hash, resource_id = await insert_or_load_record(
+        unit, user_id, kind, key, request_hash, new_id
+    )
+    if resource_id is None or stored_hash != request_hash:
         raise IdempotencyKeyReusedError("Idempotency-Key was settled or used with another body.")
-    if record.resource_id == new_id:
+    if resource_id == new_id:
         try:
             await create_resource(new_id)
         except ProblemError as error:
             # Every refusal frees the key, including one that is not rolled back.
             if error.commits_transaction:
-                await unit.session.delete(record)
+                await unit.session.execute(
+                    delete(IdempotencyRecord).filter_by(user_id=user_id, kind=kind, key=key)
+                )
             raise
-    return record.resource_id
+    return resource_id
 
 
 async def settle_key(unit: UnitOfWork, user_id: UUID, kind: PaymentKind, key: str) -> UUID | None:
     """Return the id that `key` created. If there is none, no delayed request can create one."""
-    return (await insert_or_load_record(unit, user_id, kind, key, None, None)).resource_id
+    _, resource_id = await insert_or_load_record(unit, user_id, kind, key, None, None)
+    return resource_id

@@ -2,8 +2,7 @@
 
 import json
 import sys
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import Sequence
 from dataclasses import replace
 from pathlib import Path
 from typing import Annotated
@@ -15,32 +14,23 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pegwise.areas.service import load_area, load_areas_with_boundaries
 from pegwise.core.clock import get_system_time
-from pegwise.core.command_line import run_in_transaction
-from pegwise.core.errors import InvalidRequestError, NotFoundError, ProblemError
+from pegwise.core.command_line import run_in_transaction, vacuum_tables
+from pegwise.core.errors import InvalidRequestError, NotFoundError
 from pegwise.imports.boundaries import apply_boundaries
 from pegwise.imports.errors import ImportColumnUnresolvedError, RejectedRow
 from pegwise.imports.price_import import ImportCounts, apply_price_list
 from pegwise.imports.price_list import PriceRow, parse_price_list, read_price_table
 from pegwise.imports.store_import import apply_store_list, create_daily_hours
 from pegwise.imports.store_list import parse_store_list
-from pegwise.operations.commands import resolve_store
 from pegwise.stock.locks import lock_store, lock_stores
 from pegwise.stores.models import Store, StoredHours
 from pegwise.stores.schedule import TimeOfDay
+from pegwise.stores.service import resolve_store
 
 commands = typer.Typer()
 
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False, metavar="FILE")]
 ColumnTitle = Annotated[str | None, typer.Option(metavar="TITLE", help="The column to use.")]
-
-
-@contextmanager
-def exit_on_problem() -> Iterator[None]:
-    try:
-        yield
-    except ProblemError as error:
-        typer.echo(f"Error: {error.detail}", err=True)
-        raise typer.Exit(1) from error
 
 
 def report_rejected_rows(rejected_rows: Sequence[RejectedRow], accepted_count: int) -> None:
@@ -55,14 +45,11 @@ def report_rejected_rows(rejected_rows: Sequence[RejectedRow], accepted_count: i
 def import_boundaries(file: InputFile) -> None:
     """Replace each area's outline with the GeoJSON feature that has its name."""
     content = file.read_bytes()
-    with exit_on_problem():
-        counts, unknown_names = run_in_transaction(
-            lambda session: apply_boundaries(session, content)
-        )
-        for name in unknown_names:
-            typer.echo(f"feature {name!r}: no area has this name", err=True)
-        if counts == ImportCounts():
-            raise InvalidRequestError("No feature has the name of an area.")
+    counts, unknown_names = run_in_transaction(lambda session: apply_boundaries(session, content))
+    for name in unknown_names:
+        typer.echo(f"feature {name!r}: no area has this name", err=True)
+    if counts == ImportCounts():
+        raise InvalidRequestError("No feature has the name of an area.")
     typer.echo(f"Boundaries: {counts.changed_count} changed, {counts.unchanged_count} unchanged.")
 
 
@@ -94,8 +81,7 @@ def import_stores(
         report_rejected_rows(rejected_rows, len(rows))
         return await apply_store_list(session, rows, hours=weekly_hours, affiliated=affiliated)
 
-    with exit_on_problem():
-        typer.echo(f"Stores: {run_in_transaction(write_stores)}.")
+    typer.echo(f"Stores: {run_in_transaction(write_stores)}.")
 
 
 async def lock_target_stores(
@@ -182,12 +168,14 @@ def import_prices(
         "genre": genre_column,
         "stock": stock_column,
     }
-    with exit_on_problem():
-        rows = read_price_rows(file, chosen_titles)
-        if dry_run:
-            print_price_rows(rows)
-            return
-        counts = run_in_transaction(
-            lambda session: write_prices(session, rows, store, area or [], in_stock)
-        )
+    rows = read_price_rows(file, chosen_titles)
+    if dry_run:
+        print_price_rows(rows)
+        return
+    counts = run_in_transaction(
+        lambda session: write_prices(session, rows, store, area or [], in_stock)
+    )
+    if counts.new_count or counts.changed_count:
+        # Searches read one covering index, which is fast only on a vacuumed table.
+        vacuum_tables("products", "stock_items")
     typer.echo(f"Stock items: {counts}.")

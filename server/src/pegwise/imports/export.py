@@ -5,7 +5,7 @@ import io
 from collections.abc import Sequence
 from decimal import Decimal
 
-from pegwise.earnings.payouts import escape_cell
+from pegwise.core.spreadsheets import escape_cell
 from pegwise.stock.schemas import StockEntry
 
 

@@ -45,7 +45,7 @@ STOCK_STATEMENT = (
     )
 )
 INSERT_ORDER_STATEMENT = (
-    insert(Order).on_conflict_do_nothing(index_elements=[Order.pickup_code]).returning(Order)
+    insert(Order).on_conflict_do_nothing(index_elements=[Order.pickup_code]).returning(Order.number)
 )
 
 
@@ -66,7 +66,7 @@ async def load_order_lines(unit: UnitOfWork, cart: CheckoutCart) -> list[StoredO
         "store_id": cart.store_id,
         "product_ids": [line.product_id for line in cart.items],
     }
-    rows = {row.id: row for row in await unit.session.execute(STOCK_STATEMENT, parameters)}
+    rows = {row.id: row for row in await unit.fetch_rows(STOCK_STATEMENT, parameters)}
     lines: list[StoredOrderLine] = []
     changed_lines = []
     for line in cart.items:
@@ -130,8 +130,8 @@ async def insert_order(
             "created_at": unit.now,
             "expires_at": unit.now + ORDER_LIFETIME,
         }
-        if order := await unit.session.scalar(INSERT_ORDER_STATEMENT, values):
-            return order
+        if rows := await unit.fetch_rows(INSERT_ORDER_STATEMENT, values):
+            return Order(number=rows[0].number, **values)
 
 
 async def pay_for_cart(

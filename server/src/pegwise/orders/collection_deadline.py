@@ -4,14 +4,25 @@ from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, or_, select
 
 from pegwise.areas.models import Closure
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.orders.models import Order
 from pegwise.stores.models import Store
 from pegwise.stores.schedule import Interval, compute_open_intervals
-from pegwise.stores.summary import CLOSURES_STATEMENT
+
+CLOSURES_STATEMENT = (
+    select(Closure)
+    .where(
+        Closure.ends_at > bindparam("now"),
+        or_(
+            Closure.area_id == any_(bindparam("area_ids", type_=ARRAY(Text))),
+            Closure.store_id == any_(bindparam("store_ids", type_=ARRAY(Uuid))),
+        ),
+    )
+    .order_by(Closure.starts_at)
+)
 
 
 async def load_closures(unit: UnitOfWork, stores: Collection[Store]) -> list[Closure]:

@@ -6,8 +6,7 @@ from pegwise.core.unit_of_work import open_unit_of_work
 from pegwise.orders.cancellation import refund_orders
 from pegwise.orders.models import OPEN_ORDER_STATUSES, Order, OrderStatus
 
-# Each order publishes three events at once, and the Redis pool holds 100 connections.
-BATCH_SIZE = 25
+BATCH_SIZE = 100
 
 
 async def expire_due_orders(resources: Resources) -> None:
@@ -22,7 +21,6 @@ async def expire_due_orders(resources: Resources) -> None:
             )
             orders = (await unit.session.scalars(statement)).all()
             await refund_orders(unit, orders, OrderStatus.EXPIRED)
-        await resources.background_jobs.wait_until_idle()
         if len(orders) < BATCH_SIZE:
             return
 

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from pegwise.auth.dependencies import Admin
-from pegwise.catalogue.router import ProductIdPath
+from pegwise.catalogue.schemas import ProductIdPath
 from pegwise.core.schemas import Page
 from pegwise.core.unit_of_work import Unit
 from pegwise.products import service

@@ -7,8 +7,7 @@ from pegwise.areas.schemas import OptionalCoordinates
 from pegwise.areas.service import load_area
 from pegwise.auth.dependencies import CurrentUser, StoreIdPath
 from pegwise.catalogue.availability import check_product_exists
-from pegwise.catalogue.router import ProductIdPath
-from pegwise.catalogue.schemas import ProductAvailability
+from pegwise.catalogue.schemas import ProductAvailability, ProductIdPath
 from pegwise.core.schemas import Page
 from pegwise.core.unit_of_work import Unit
 from pegwise.saved import service

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from pegwise.auth.dependencies import StoreIdPath, StoreOperator
 from pegwise.catalogue.models import Product, StockItem
-from pegwise.catalogue.router import ProductIdPath
+from pegwise.catalogue.schemas import ProductIdPath
 from pegwise.core.schemas import Page
 from pegwise.core.unit_of_work import Unit
 from pegwise.products.listing import fetch_product_page

@@ -1,11 +1,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import Text, cast, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pegwise.areas.models import Closure
-from pegwise.core.errors import NotFoundError, ProblemError
+from pegwise.core.errors import InvalidRequestError, NotFoundError, ProblemError
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.stores.models import Store
 
@@ -20,6 +20,20 @@ async def load_store(session: AsyncSession, store_id: UUID) -> Store:
     if store is None:
         raise NotFoundError(f"No store has id {store_id}.")
     return store
+
+
+async def resolve_store(session: AsyncSession, reference: str) -> Store:
+    """Return the one store whose id, licence number or name is `reference`, in any letter case."""
+    columns = (cast(Store.id, Text), Store.licence_number, Store.name)
+    is_match = or_(*(func.lower(column) == func.lower(reference) for column in columns))
+    stores = (await session.scalars(select(Store).where(is_match).order_by(Store.id))).all()
+    if not stores:
+        raise NotFoundError(f"No store has the id, licence number or name {reference!r}.")
+    if len(stores) > 1:
+        lines = [f"{store.id}  {store.name}, {store.address} ({store.area_id})" for store in stores]
+        heading = f"{reference!r} matches {len(stores)} stores; pass one of these ids:"
+        raise InvalidRequestError("\n".join([heading, *lines]))
+    return stores[0]
 
 
 def check_store_affiliated(store: Store) -> None:

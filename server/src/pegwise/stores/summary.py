@@ -67,17 +67,6 @@ SUMMARY_COLUMNS = (
 SUMMARIES_STATEMENT = select(*SUMMARY_COLUMNS).where(
     Store.id == any_(bindparam("store_ids", type_=ARRAY(Uuid)))
 )
-CLOSURES_STATEMENT = (
-    select(Closure)
-    .where(
-        Closure.ends_at > bindparam("now"),
-        or_(
-            Closure.area_id == any_(bindparam("area_ids", type_=ARRAY(Text))),
-            Closure.store_id == any_(bindparam("store_ids", type_=ARRAY(Uuid))),
-        ),
-    )
-    .order_by(Closure.starts_at)
-)
 
 
 def get_summary_parameters(unit: UnitOfWork, point: Point | None) -> dict[str, object]:

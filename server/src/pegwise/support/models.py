@@ -32,6 +32,7 @@ class Ticket(Base):
     __table_args__ = (
         UniqueConstraint("user_id", "idempotency_key"),
         Index(None, "status", "created_at", "id"),
+        Index(None, "user_id", "created_at", "id"),
     )
 
     id: Mapped[UuidKey]

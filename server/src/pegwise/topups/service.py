@@ -14,7 +14,7 @@ from pegwise.limits.service import check_not_excluded
 from pegwise.topups.caps import check_within_caps, compute_allowance
 from pegwise.topups.errors import TooManyPendingTopUpsError, TopUpsUnavailableError
 from pegwise.topups.models import TopUp
-from pegwise.wallet.ledger import add_transaction, change_balance, lock_wallet
+from pegwise.wallet.ledger import change_balance, insert_transaction, lock_wallet
 from pegwise.wallet.models import TransactionStatus, TransactionType, WalletTransaction
 
 PAYMENT_WINDOW = timedelta(minutes=10)
@@ -51,7 +51,9 @@ async def reserve_top_up(
             next_check_at=unit.now,
         )
     )
-    add_transaction(unit, user_id, top_up_type, amount_paise, top_up_id, top_up_type, "", pending)
+    await insert_transaction(
+        unit, user_id, top_up_type, amount_paise, top_up_id, top_up_type, "", pending
+    )
     publish_user_event(unit, user_id, Topic.WALLET)
 
 

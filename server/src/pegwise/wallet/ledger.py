@@ -7,7 +7,7 @@ user_id.
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, update
+from sqlalchemy import bindparam, insert, or_, update
 
 from pegwise.core.errors import ProblemError
 from pegwise.core.unit_of_work import UnitOfWork
@@ -28,6 +28,7 @@ UNRESTRICTED_DEBIT_STATEMENT = BALANCE_STATEMENT.where(
     Wallet.monthly_limit_paise.is_(None),
     or_(Wallet.excluded_until.is_(None), Wallet.excluded_until <= bindparam("now")),
 ).returning(Wallet.user_id)
+INSERT_TRANSACTION_STATEMENT = insert(WalletTransaction).returning(WalletTransaction.id)
 
 
 class InsufficientBalanceError(ProblemError):
@@ -74,12 +75,12 @@ async def debit_wallet(
 ) -> None:
     """Debit a purchase, or raise the refusal of `check_can_spend`."""
     parameters = {"owner_id": user_id, "change_paise": -amount_paise, "now": unit.now}
-    if await unit.session.scalar(UNRESTRICTED_DEBIT_STATEMENT, parameters):
+    if await unit.fetch_rows(UNRESTRICTED_DEBIT_STATEMENT, parameters):
         publish_user_event(unit, user_id, Topic.WALLET)
     else:
         await check_can_spend(unit, user_id, amount_paise)
         await change_balance(unit, user_id, -amount_paise)
-    add_transaction(unit, user_id, ref_type, -amount_paise, ref, ref_type, description)
+    await insert_transaction(unit, user_id, ref_type, -amount_paise, ref, ref_type, description)
 
 
 async def refund_wallet(
@@ -107,10 +108,12 @@ async def post_transaction(
     description: str,
 ) -> None:
     await change_balance(unit, user_id, amount_paise)
-    add_transaction(unit, user_id, transaction_type, amount_paise, ref, ref_type, description)
+    await insert_transaction(
+        unit, user_id, transaction_type, amount_paise, ref, ref_type, description
+    )
 
 
-def add_transaction(
+async def insert_transaction(
     unit: UnitOfWork,
     user_id: UUID,
     transaction_type: TransactionType,
@@ -120,15 +123,14 @@ def add_transaction(
     description: str,
     status: TransactionStatus = TransactionStatus.DONE,
 ) -> None:
-    unit.session.add(
-        WalletTransaction(
-            user_id=user_id,
-            type=transaction_type,
-            amount_paise=amount_paise,
-            status=status,
-            ref=ref,
-            ref_type=ref_type,
-            description=description,
-            created_at=unit.now,
-        )
-    )
+    values = {
+        "user_id": user_id,
+        "type": transaction_type,
+        "amount_paise": amount_paise,
+        "status": status,
+        "ref": ref,
+        "ref_type": ref_type,
+        "description": description,
+        "created_at": unit.now,
+    }
+    await unit.fetch_rows(INSERT_TRANSACTION_STATEMENT, values)

@@ -624,6 +624,12 @@ def upgrade() -> None:
         ["status", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_tickets_user_id_created_at_id"),
+        "tickets",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "top_ups",
         sa.Column("id", sa.Uuid(), nullable=False),
