@@ -35,7 +35,8 @@ def report_operator_errors() -> Iterator[None]:
     try:
         yield
     except ProblemError as error:
-        sys.exit(f"Error: {error.detail}")
+        typer.echo(f"Error: {error.detail}", err=True)
+        raise typer.Exit(1) from error
     except Exception as error:
         if isinstance(error, ValidationError) and error.title == DatabaseSettings.__name__:
             sys.exit(describe_invalid_settings(error))

@@ -28,7 +28,7 @@ async def test_create_admin_is_repeatable(factory, run_command):
 async def test_create_admin_explains_a_foreign_number(run_command):
     result = await run_command("create-admin", "+44 7911 123456")
 
-    assert (result.exit_code, result.stderr) == (1, "phone has country code +44, not +91.\n")
+    assert (result.exit_code, result.stderr) == (1, "Error: phone has country code +44, not +91.\n")
 
 
 @pytest.mark.parametrize("attribute", ["id", "licence_number", "name"])
