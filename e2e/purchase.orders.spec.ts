@@ -112,7 +112,7 @@ test.describe('dry days', () => {
       const purchase = await arrangePurchase(backend, { areaId });
       await addDryDay(20);
       await launchCart(phone, purchase);
-      await expect(phone.getText('Earlier than usual, because of a closure')).toBeVisible();
+      await expect(phone.getText('Earlier because of a closure')).toBeVisible();
       await phone.capture('purchase/cart-dry-day');
     },
   );

@@ -11,8 +11,12 @@ import {
   RUM,
 } from './support/purchase';
 
+// The comparisons use sample drinks that other tests do not stock, so they list the sample stores.
 test('cart and comparison', async ({ phone, backend }) => {
-  const items = [{ ...RUM, pricePaise: 92_000 }, BEER];
+  const items = [
+    { ...RUM, name: 'Old Monk Deluxe', pricePaise: 64_000 },
+    { ...BEER, name: 'Kingfisher Premium' },
+  ];
   await launchCart(phone, await arrangePurchase(backend, { items, balancePaise: 100_000 }));
   await expect(phone.getText(/Same cart for/)).toBeVisible();
   await phone.capture('purchase/cart-short');
@@ -28,7 +32,10 @@ test('comparison with a missing drink', async ({ phone, backend }) => {
     volumeMl: 700,
     pricePaise: 92_000,
   } as const;
-  await launchCart(phone, await arrangePurchase(backend, { items: [whisky, BEER] }));
+  await launchCart(
+    phone,
+    await arrangePurchase(backend, { items: [whisky, { ...BEER, name: 'Kingfisher Ultra Max' }] }),
+  );
   await expect(phone.getText(/Collect by/)).toBeVisible();
   await phone.capture('purchase/cart-long-name');
   await phone.getText('Compare nearby stores').click();

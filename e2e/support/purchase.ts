@@ -63,7 +63,12 @@ export function launchCart(phone: Phone, { customer, storedValues }: Purchase): 
 }
 
 /** Presses Pay and types the code of the customer's message number `smsCount`. */
-export async function enterOrderCode(phone: Phone, backend: Backend, { customer }: Purchase, smsCount = 1): Promise<void> {
+export async function enterOrderCode(
+  phone: Phone,
+  backend: Backend,
+  { customer }: Purchase,
+  smsCount = 1,
+): Promise<void> {
   await phone.getButton(/^Pay ₹/).click();
   const message = await backend.waitForSms(customer.user.phone, smsCount);
   await phone.getField('6-digit code').fill(message.slice(0, 6));

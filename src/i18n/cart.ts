@@ -10,7 +10,7 @@ export const cartText = {
   unitPrice: (price: string) => `${price} each`,
   collectWithin48Hours: 'Collect within 48 hours',
   cannotOrder: 'You can’t order from this store now',
-  shortenedByClosure: 'Earlier than usual, because of a closure',
+  shortenedByClosure: 'Earlier because of a closure',
   saving: (amount: string) => `Same cart for ${amount} less`,
   compare: 'Compare nearby stores',
   promise:

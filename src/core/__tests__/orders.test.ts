@@ -1,4 +1,4 @@
-import { getCurrentStatus } from '@/core/orders';
+import { getCurrentStatus, opensBeforeExpiry, ORDER_LIFETIME_MS } from '@/core/orders';
 
 const expiresAt = '2027-01-12T13:00:00Z';
 const EXPIRY_TIME = Date.parse(expiresAt);
@@ -14,5 +14,21 @@ describe('getCurrentStatus', () => {
 
   it('keeps a closed status after expiresAt', () => {
     expect(getCurrentStatus({ status: 'Collected', expiresAt }, EXPIRY_TIME)).toBe('Collected');
+  });
+});
+
+describe('opensBeforeExpiry', () => {
+  const intervals = [{ opensAt: expiresAt, closesAt: '2027-01-12T16:30:00Z' }];
+
+  it('accepts a store that opens within 48 hours', () => {
+    expect(opensBeforeExpiry(intervals, EXPIRY_TIME - ORDER_LIFETIME_MS + 1)).toBe(true);
+  });
+
+  it('refuses a store that opens only when the order expires', () => {
+    expect(opensBeforeExpiry(intervals, EXPIRY_TIME - ORDER_LIFETIME_MS)).toBe(false);
+  });
+
+  it('refuses a store without a known opening', () => {
+    expect(opensBeforeExpiry([], EXPIRY_TIME)).toBe(false);
   });
 });

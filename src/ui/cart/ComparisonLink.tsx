@@ -4,7 +4,9 @@ import BadgeIndianRupee from 'lucide-react-native/icons/badge-indian-rupee';
 
 import { findLargestSaving, type Cart } from '@/core/cart';
 import { formatRupees } from '@/core/money';
+import { opensBeforeExpiry } from '@/core/orders';
 import { useComparison } from '@/hooks/useComparison';
+import { useNow } from '@/hooks/useNow';
 import { cartText } from '@/i18n/cart';
 import { formatDistance } from '@/i18n/format';
 import { Notice } from '@/ui/components/Notice';
@@ -12,7 +14,9 @@ import { Notice } from '@/ui/components/Notice';
 /** Leads to the comparison, and names the store that has the same cart for less, if one does. */
 export function ComparisonLink({ cart }: { cart: Cart }) {
   const { data: offers = [] } = useComparison(cart);
-  const saving = findLargestSaving(cart, offers);
+  const now = useNow();
+  const collectableOffers = offers.filter((offer) => opensBeforeExpiry(offer.openIntervals, now));
+  const saving = findLargestSaving(cart, collectableOffers);
   const openComparison = () => router.push('/compare');
 
   if (!saving) {
