@@ -24,7 +24,7 @@ export const ordersText = {
     openGroup: 'To collect',
     pastGroup: 'Past orders',
     drinks: (firstName: string, otherCount: number) =>
-      otherCount > 0 ? `${firstName} and ${otherCount} more` : firstName,
+      otherCount > 0 ? `${firstName} +${otherCount}` : firstName,
     collectBy: (time: string) => `By ${time}`,
     refunded: 'Refunded',
     emptyTitle: 'No orders yet',
