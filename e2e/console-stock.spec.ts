@@ -30,6 +30,24 @@ test('one tap takes a drink out of the customer’s catalogue', async ({ backend
   expect(catalogue.items).not.toContainEqual(expect.objectContaining({ name: 'Bagpiper Gold' }));
 });
 
+test('scrolling loads the stock beyond its first page', async ({ backend, phone }) => {
+  const items = Array.from({ length: 60 }, (_, index) => ({
+    name: 'Paging Cask',
+    genre: 'other' as const,
+    volumeMl: 100 + index,
+    pricePaise: 50_000,
+  }));
+  const store = await backend.createStore({ areaId: 'erode', lat: 11.341, lng: 77.7172, items });
+  const staff = await backend.createAccount({ role: 'staff', storeId: store.id });
+  await phone.launch({ account: staff, url: `/console/${store.id}/stock` });
+  await phone.getText('100 ml').hover();
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 3_000);
+    await expect(phone.getText('159 ml')).toBeVisible({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+});
+
 test('an edit on top of a colleague’s newer one is refused and keeps the typed price', async ({
   backend,
   phone,

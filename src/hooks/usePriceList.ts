@@ -58,7 +58,8 @@ export function usePriceListImport(storeId: string, file: LocalFile, choices: Co
         params: { path: { storeId } },
         ...createUpload(file, { ...choices, catalogueVersion }),
       }),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['stock', storeId] }),
+    // Awaited, so that the Stock tab never shows the old list after the import.
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ['stock', storeId] }),
   });
 }
 

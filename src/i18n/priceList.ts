@@ -73,5 +73,5 @@ export const priceListText = {
   },
   stockChanged: 'Your stock changed after this preview. Nothing was saved; review it again.',
   applied: ({ newCount, changedCount }: PriceListCounts) =>
-    `Price list applied: ${changedCount} changed, ${newCount} new.`,
+    `Price list applied: ${formatCount(changedCount, 'drink')} changed, ${formatCount(newCount, 'drink')} added.`,
 };
