@@ -104,6 +104,21 @@ test('an open order blocks account deletion and leads to Orders', async ({ phone
   await expect(getTab(phone, 'Orders')).toHaveAttribute('aria-selected', 'true');
 });
 
+test('a blocker leads staff out of the console to their own orders', async ({ phone, backend }) => {
+  const store = await backend.createStore({ items: [RUM] });
+  const options = { role: 'staff', storeId: store.id, balancePaise: 100_000 } as const;
+  const account = await backend.createAccount(options);
+  await placeOrder(backend, account, store);
+  await phone.launch({ account });
+  await phone.getButton('Account').click();
+  await phone.getButton('Delete account').click();
+
+  await phone.getText('1 open order').click();
+
+  await expect(getTab(phone, 'Wallet')).toBeVisible();
+  await expect(getTab(phone, 'Orders')).toHaveAttribute('aria-selected', 'true');
+});
+
 test('deleting the account ends its session', async ({ phone, backend, request }) => {
   const account = await backend.createAccount();
   await phone.launch({ account, url: '/delete-account' });

@@ -30,7 +30,7 @@ export const supportText = {
     guaranteeMessage: 'A store may not ask for more for drinks that you paid for in Pegwise.',
     subject: 'I was asked to pay extra',
     text: 'I paid for this order in Pegwise, but the store asked for more money at the counter.',
-    textHint: 'Add how much they asked for, and whether you paid it.',
+    textHint: 'Add how much, and whether you paid it.',
   },
 
   order: {

@@ -15,7 +15,7 @@ import { usePrompts } from '@/providers/PromptsContext';
 import { ExplanationRow } from '@/ui/account/ExplanationRow';
 import { RowGroup } from '@/ui/account/RowGroup';
 import { Button } from '@/ui/components/Button';
-import { IconCircle, type IconComponent } from '@/ui/components/Icon';
+import { IconCircle } from '@/ui/components/Icon';
 import { Column } from '@/ui/components/Layout';
 import { ListRow } from '@/ui/components/ListRow';
 import { ErrorNotice } from '@/ui/components/Notice';
@@ -25,18 +25,18 @@ import { Typography } from '@/ui/components/Typography';
 
 const text = accountText.deletion;
 
-interface BlockerRowProps {
-  icon: IconComponent;
-  title: string;
-  subtitle: string;
-  /** The customer's tab in which it is resolved. */
-  href: Href;
-}
+/** `href` is the customer's tab in which the blocker is resolved. */
+const BLOCKERS = [
+  { field: 'openOrderCount', icon: ShoppingBag, href: '/orders' },
+  { field: 'sentGiftCount', icon: Gift, href: '/gifts' },
+  { field: 'receivedGiftCount', icon: Gift, href: '/gifts' },
+  { field: 'hasPendingTopUp', icon: Wallet, href: '/wallet' },
+] as const;
 
-function BlockerRow({ icon, href, ...rowProps }: BlockerRowProps) {
+function Blockers({ status }: { status: DeletionStatus }) {
   const { redirectRoute, switchToShopping } = useWorkspace();
 
-  function openTab(): void {
+  function openTab(href: Href): void {
     // The customer's tabs redirect staff and admins who are not shopping.
     if (redirectRoute) switchToShopping();
     else if (router.canDismiss()) router.dismissAll();
@@ -44,49 +44,16 @@ function BlockerRow({ icon, href, ...rowProps }: BlockerRowProps) {
   }
 
   return (
-    <ListRow
-      leading={<IconCircle icon={icon} color="warning" background="warningSurface" />}
-      onPress={openTab}
-      {...rowProps}
-    />
-  );
-}
-
-function Blockers({ status }: { status: DeletionStatus }) {
-  return (
     <RowGroup label={text.blockersGroup}>
-      {status.openOrderCount > 0 && (
-        <BlockerRow
-          icon={ShoppingBag}
-          title={text.openOrders(status.openOrderCount)}
-          subtitle={text.openOrdersDetail}
-          href="/orders"
+      {BLOCKERS.filter(({ field }) => status[field]).map(({ field, icon, href }) => (
+        <ListRow
+          key={field}
+          leading={<IconCircle icon={icon} color="warning" background="warningSurface" />}
+          title={text.blockers[field].title(Number(status[field]))}
+          subtitle={text.blockers[field].detail}
+          onPress={() => openTab(href)}
         />
-      )}
-      {status.sentGiftCount > 0 && (
-        <BlockerRow
-          icon={Gift}
-          title={text.sentGifts(status.sentGiftCount)}
-          subtitle={text.sentGiftsDetail}
-          href="/gifts"
-        />
-      )}
-      {status.receivedGiftCount > 0 && (
-        <BlockerRow
-          icon={Gift}
-          title={text.receivedGifts(status.receivedGiftCount)}
-          subtitle={text.receivedGiftsDetail}
-          href="/gifts"
-        />
-      )}
-      {status.hasPendingTopUp && (
-        <BlockerRow
-          icon={Wallet}
-          title={text.pendingTopUp}
-          subtitle={text.pendingTopUpDetail}
-          href="/wallet"
-        />
-      )}
+      ))}
     </RowGroup>
   );
 }

@@ -67,11 +67,9 @@ export function ProfileCard() {
       <PressableSurface accessibilityHint={text.editName} onPress={() => setIsEditing(true)}>
         <Card>
           <Row gap="md">
-            <IconCircle icon={UserRound} size={56} color="onPrimary" background="primary" />
+            <IconCircle icon={UserRound} size={48} color="onPrimary" background="primary" />
             <Column grow>
-              <Typography variant="heading" role={undefined}>
-                {name ?? text.addName}
-              </Typography>
+              <Typography variant="label">{name ?? text.addName}</Typography>
               <Typography variant="amountLight" color="textSecondary">
                 {formatPhone(phone)}
               </Typography>

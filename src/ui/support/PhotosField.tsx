@@ -24,6 +24,13 @@ import { useTheme } from '@/ui/theme/useTheme';
 const text = supportText.photos;
 const THUMBNAIL_SIZE = 88;
 
+const SOURCES = [
+  { source: 'camera', icon: Camera, label: text.camera, accessibilityLabel: text.takePhoto },
+  { source: 'gallery', icon: Images, label: text.gallery, accessibilityLabel: text.pickPhotos },
+] as const;
+
+type PhotoSource = (typeof SOURCES)[number]['source'];
+
 const CAMERA_NOTICES = {
   undetermined: { title: commonText.camera.requestTitle, message: text.cameraPurpose },
   denied: { title: commonText.camera.offTitle, message: text.cameraDenied },
@@ -82,10 +89,10 @@ export function PhotosField({ photos, onChange }: PhotosFieldProps) {
   const picker = useAdapters().photos;
   const camera = usePermission('camera');
   const [isCameraRequested, setIsCameraRequested] = useState(false);
-  const [busySource, setBusySource] = useState<'camera' | 'gallery' | null>(null);
+  const [busySource, setBusySource] = useState<PhotoSource | null>(null);
   const [errorText, setErrorText] = useState<string | null>(null);
 
-  async function addPhotos(source: 'camera' | 'gallery'): Promise<void> {
+  async function addPhotos(source: PhotoSource): Promise<void> {
     setIsCameraRequested(false);
     const remainingCount = MAX_PHOTO_COUNT - photos.length;
     if (remainingCount === 0) return setErrorText(SUPPORT_ERRORS.too_many_photos);
@@ -102,9 +109,9 @@ export function PhotosField({ photos, onChange }: PhotosFieldProps) {
     setBusySource(null);
   }
 
-  function openCamera(): void {
-    if (camera.state === 'granted') void addPhotos('camera');
-    else setIsCameraRequested(true);
+  function selectSource(source: PhotoSource): void {
+    if (source === 'camera' && camera.state !== 'granted') setIsCameraRequested(true);
+    else void addPhotos(source);
   }
 
   async function requestCamera(): Promise<void> {
@@ -136,28 +143,18 @@ export function PhotosField({ photos, onChange }: PhotosFieldProps) {
         </Row>
       )}
       <Row gap="sm" wrap>
-        <Button
-          variant="secondary"
-          isCompact
-          icon={Camera}
-          label={text.camera}
-          accessibilityLabel={text.takePhoto}
-          isBusy={busySource === 'camera'}
-          isDisabled={busySource === 'gallery'}
-          onPress={openCamera}
-          style={styles.sourceButton}
-        />
-        <Button
-          variant="secondary"
-          isCompact
-          icon={Images}
-          label={text.gallery}
-          accessibilityLabel={text.pickPhotos}
-          isBusy={busySource === 'gallery'}
-          isDisabled={busySource === 'camera'}
-          onPress={() => addPhotos('gallery')}
-          style={styles.sourceButton}
-        />
+        {SOURCES.map(({ source, ...buttonProps }) => (
+          <Button
+            key={source}
+            variant="secondary"
+            isCompact
+            isBusy={busySource === source}
+            isDisabled={busySource !== null}
+            onPress={() => selectSource(source)}
+            style={styles.sourceButton}
+            {...buttonProps}
+          />
+        ))}
       </Row>
     </Column>
   );
