@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import type { Phone } from './support/Phone';
 import {
   arrangePurchase,
   BALANCE_PAISE,
@@ -11,6 +12,7 @@ import {
   listOrders,
   RUM,
 } from './support/purchase';
+import { API_URL } from './support/settings';
 import { answerPaymentPage, getBalancePaise } from './support/wallet';
 
 test('Acceptance check 5, short balance: a top-up is offered and no order is created', async ({
@@ -93,6 +95,19 @@ test('a move to a store that lacks a drink names it and asks first', async ({ ph
   await expect(phone.getButton('Pay ₹840')).toBeVisible();
 });
 
+/** An earlier failure of any background request would disable the payment before it is sent. */
+async function loseResponsesFromNextOrder(phone: Phone): Promise<void> {
+  await phone.page.route(
+    `${API_URL}/orders`,
+    async (route) => {
+      await route.fetch();
+      await phone.setDevice({ network: 'responses-lost' });
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
+
 for (const recovery of ['reconnect', 'restart']) {
   test(`an order whose response is lost is debited once and opens after a ${recovery}`, async ({
     phone,
@@ -101,7 +116,7 @@ for (const recovery of ['reconnect', 'restart']) {
     const purchase = await arrangePurchase(backend);
     await launchCart(phone, purchase);
     await enterOrderCode(phone, backend, purchase);
-    await phone.setDevice({ network: 'responses-lost' });
+    await loseResponsesFromNextOrder(phone);
     await confirmPayment(phone);
     await expect(phone.getText(/We lost the connection while paying/)).toBeVisible();
     if (recovery === 'restart') {

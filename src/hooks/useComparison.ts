@@ -1,7 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import type { StoreSummary } from '@/api/schema';
-import { applyOffer, type Cart, type CartLine } from '@/core/cart';
+import { applyOffer, findLargestSaving, type Cart, type CartLine } from '@/core/cart';
+import { opensBeforeExpiry } from '@/core/orders';
+import { useNow } from '@/hooks/useNow';
 import { useUserPoint } from '@/hooks/useUserPoint';
 import { useApi } from '@/providers/ServicesProvider';
 
@@ -25,6 +27,14 @@ export function useComparison(cart: Cart) {
     staleTime: 0,
     meta: { usesPoint: true },
   });
+}
+
+/** The cheapest of the stores that have the whole cart for less and open in time to collect it. */
+export function useLargestSaving(cart: Cart) {
+  const { data: offers = [] } = useComparison(cart);
+  const now = useNow();
+  const collectableOffers = offers.filter((offer) => opensBeforeExpiry(offer.openIntervals, now));
+  return findLargestSaving(cart, collectableOffers);
 }
 
 /** `lines` at the prices and stock that `store` has now. */

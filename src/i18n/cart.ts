@@ -33,6 +33,7 @@ export const compareText = {
   title: 'Compare stores',
   hint: 'Tap to move your cart',
   currentCart: 'Your cart',
+  cheapestGroup: 'Lowest total',
   completeGroup: 'Have everything',
   incompleteGroup: 'Missing one drink',
   missing: (drink: string) => `No ${drink}`,

@@ -6,7 +6,7 @@ import type { StoreOffer } from '@/api/schema';
 import { computeTotalPaise, countItems, type Cart } from '@/core/cart';
 import { formatRupees } from '@/core/money';
 import { useCart } from '@/hooks/useCart';
-import { useComparison } from '@/hooks/useComparison';
+import { useComparison, useLargestSaving } from '@/hooks/useComparison';
 import { cartText, compareText } from '@/i18n/cart';
 import { formatDistance, joinDetails } from '@/i18n/format';
 import { usePrompts } from '@/providers/PromptsContext';
@@ -53,12 +53,22 @@ function CurrentCartCard({ cart, distanceMeters }: { cart: Cart; distanceMeters?
 function OfferList({ cart, onMove }: { cart: Cart; onMove: (movedCart: Cart) => void }) {
   const comparison = useComparison(cart);
   const currentOffer = comparison.data?.find((offer) => offer.id === cart.store.id);
+  const cheapestOffer = useLargestSaving(cart)?.offer;
+
+  /** The store that the cart screen named comes first; the others keep the server's order. */
+  function listOffers(offers: StoreOffer[]): StoreOffer[] {
+    const otherOffers = offers.filter(({ id }) => id !== cart.store.id && id !== cheapestOffer?.id);
+    return cheapestOffer ? [cheapestOffer, ...otherOffers] : otherOffers;
+  }
+
   return (
     <QueryList
       query={comparison}
-      getItems={(offers) => offers.filter((offer) => offer !== currentOffer)}
+      getItems={listOffers}
       getKey={(offer) => offer.id}
-      getGroup={getOfferGroup}
+      getGroup={(offer) =>
+        offer.id === cheapestOffer?.id ? compareText.cheapestGroup : getOfferGroup(offer)
+      }
       renderGroupHeading={(group) => <SectionHeading title={group} detail={compareText.hint} />}
       renderRow={(offer) => <OfferRow cart={cart} offer={offer} onMove={onMove} />}
       showsPrices

@@ -2,21 +2,16 @@ import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BadgeIndianRupee from 'lucide-react-native/icons/badge-indian-rupee';
 
-import { findLargestSaving, type Cart } from '@/core/cart';
+import type { Cart } from '@/core/cart';
 import { formatRupees } from '@/core/money';
-import { opensBeforeExpiry } from '@/core/orders';
-import { useComparison } from '@/hooks/useComparison';
-import { useNow } from '@/hooks/useNow';
+import { useLargestSaving } from '@/hooks/useComparison';
 import { cartText } from '@/i18n/cart';
 import { formatDistance } from '@/i18n/format';
 import { Notice } from '@/ui/components/Notice';
 
 /** Leads to the comparison, and names the store that has the same cart for less, if one does. */
 export function ComparisonLink({ cart }: { cart: Cart }) {
-  const { data: offers = [] } = useComparison(cart);
-  const now = useNow();
-  const collectableOffers = offers.filter((offer) => opensBeforeExpiry(offer.openIntervals, now));
-  const saving = findLargestSaving(cart, collectableOffers);
+  const saving = useLargestSaving(cart);
   const openComparison = () => router.push('/compare');
 
   if (!saving) {
