@@ -1,5 +1,6 @@
-import type { RetailerType } from '@/api/schema';
-import { formatCount, formatDateTime } from '@/i18n/format';
+import type { ClosureRequest, RetailerType } from '@/api/schema';
+import { isWholeDay } from '@/core/closures';
+import { formatCount, formatDate, formatDateTime } from '@/i18n/format';
 
 export const areaText = {
   title: 'Areas',
@@ -37,8 +38,10 @@ export const areaText = {
   closures: 'Dry days and closures',
   noClosures: 'None planned. Add dry days early, so that customers can plan around them.',
   addClosure: 'Add closure',
-  period: (startsAt: string, endsAt: string) =>
-    `${formatDateTime(startsAt)} to ${formatDateTime(endsAt)}`,
+  period: (closure: ClosureRequest) =>
+    isWholeDay(closure)
+      ? `${formatDate(closure.startsAt)}, all day`
+      : `${formatDateTime(closure.startsAt)} to ${formatDateTime(closure.endsAt)}`,
   endClosure: (reason: string) => `Remove ${reason}`,
   confirmEndClosure: (reason: string) => ({
     title: `Remove “${reason}”?`,

@@ -19,7 +19,7 @@ export const overviewText = {
   review: 'Review',
   areasDetail: 'Dry days, minimum age, on or off',
   productsDetail: 'The catalogue that all stores share',
-  walletCapsDetail: 'Balance and monthly top-ups',
+  walletCapsDetail: 'Balance and monthly limits',
   feedbackDetail: 'Ratings and requested cities',
   auditDetail: 'What admins and staff did',
 };

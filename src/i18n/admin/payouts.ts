@@ -4,7 +4,7 @@ import { formatCount } from '@/i18n/format';
 export const payoutText = {
   title: 'Payouts',
   owed: 'Owed to stores',
-  earnedToday: (amount: string) => `${amount} more earned today, payable after midnight`,
+  earnedToday: (amount: string) => `Plus ${amount} earned so far today`,
   statuses: { unpaid: 'Unpaid', paid: 'Paid', open: 'Today' } satisfies Record<
     StatementStatus,
     string
@@ -36,6 +36,7 @@ export const lateTopUpText = {
   statuses: { pending: 'To refund', refunded: 'Refunded' },
   empty: { pending: 'Nothing to refund', refunded: 'No refunds recorded yet' },
   paidAt: (time: string) => `Paid ${time}`,
+  paymentReference: (topUpId: string) => `Find it at the payment provider as ${topUpId}`,
   recordRefund: 'Record refund',
   refundRecorded: 'Refund recorded',
 };

@@ -20,7 +20,7 @@ export const adminStoreText = {
 
   payments: 'Payments',
   affiliated: 'Affiliated',
-  affiliatedDetail: 'Takes orders, gifts and Scan & Pay',
+  affiliatedDetail: 'Takes wallet payments',
   notAffiliatedDetail: 'Listed with prices only',
   confirmStartAffiliation: {
     title: 'Affiliate this store?',

@@ -98,7 +98,7 @@ function AreaClosures({ area }: { area: AdminAreaView }) {
             }
           >
             <Typography variant="detail" color="textSecondary">
-              {text.period(closure.startsAt, closure.endsAt)}
+              {text.period(closure)}
             </Typography>
           </ListRow>
         ))}

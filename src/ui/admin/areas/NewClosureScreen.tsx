@@ -53,10 +53,7 @@ function ClosureResult({ result: { closure, cancelledOrderCount } }: { result: A
           message={text.refundedOrders(cancelledOrderCount)}
         >
           <RowCard>
-            <ListRow
-              title={closure.reason}
-              subtitle={text.period(closure.startsAt, closure.endsAt)}
-            />
+            <ListRow title={closure.reason} subtitle={text.period(closure)} />
           </RowCard>
         </MessageView>
       </ScrollContent>
@@ -75,7 +72,7 @@ function ClosureForm({ area }: { area: AdminAreaView }) {
   useDiscardConfirmation(formState.isDirty && !addClosure.isSuccess);
 
   async function submitClosure(closure: ClosureRequest): Promise<void> {
-    const request = text.confirmClosure(area.name, text.period(closure.startsAt, closure.endsAt));
+    const request = text.confirmClosure(area.name, text.period(closure));
     if (await confirmAction(request)) addClosure.mutate(closure);
   }
 

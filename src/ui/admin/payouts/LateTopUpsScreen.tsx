@@ -39,6 +39,11 @@ function describeTopUp(topUp: LateTopUpView) {
 function RefundSheet({ topUp, onClose }: { topUp: LateTopUpView; onClose: () => void }) {
   const { showToast } = usePrompts();
   const recordRefund = useRecordTopUpRefund(topUp.id);
+  const paymentReference = (
+    <Typography selectable variant="caption" color="textSecondary">
+      {text.paymentReference(topUp.id)}
+    </Typography>
+  );
 
   function finishRefund(): void {
     showToast(text.refundRecorded);
@@ -48,7 +53,7 @@ function RefundSheet({ topUp, onClose }: { topUp: LateTopUpView; onClose: () => 
   return (
     <BankTransferSheet
       title={text.recordRefund}
-      payee={describeTopUp(topUp)}
+      payee={{ ...describeTopUp(topUp), children: paymentReference }}
       amountPaise={topUp.amountPaise}
       mutation={recordRefund}
       onSubmit={(transfer) => recordRefund.mutate(transfer, { onSuccess: finishRefund })}

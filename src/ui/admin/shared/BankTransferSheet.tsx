@@ -16,7 +16,7 @@ const transferSchema = z.object({ bankReference: createRequiredTextSchema(64) })
 
 interface BankTransferSheetProps {
   title: string;
-  payee: Pick<ListRowProps, 'title' | 'subtitle'>;
+  payee: Pick<ListRowProps, 'title' | 'subtitle' | 'children'>;
   amountPaise: number;
   mutation: { isPending: boolean; error: unknown };
   onSubmit: (transfer: BankTransferRecord) => void;
