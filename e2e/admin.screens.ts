@@ -1,6 +1,7 @@
 import { LATE_TOP_UP, UNPAID_STATEMENT } from '../dev/fake-server/adminFixtures';
 import { createId, createPage } from '../dev/fake-server/fixtures';
-import { launchAsAdmin, openTab, openTicket } from './support/admin';
+import { launchAsAdmin, openTicket } from './support/admin';
+import { openTab } from './support/console';
 import { expect, test } from './support/fixtures';
 import { placeOrder } from './support/orders';
 import type { Phone } from './support/Phone';

@@ -1,7 +1,8 @@
 import { formatPhone } from '@/core/phone';
 
-import { chooseChip, createUniqueName, launchAsAdmin, openTab, openTicket } from './support/admin';
+import { chooseChip, createUniqueName, launchAsAdmin, openTicket } from './support/admin';
 import type { StockedDrink } from './support/backend';
+import { openTab } from './support/console';
 import { expect, test } from './support/fixtures';
 import { placeOrder } from './support/orders';
 import type { Phone } from './support/Phone';
@@ -132,8 +133,7 @@ test('a closure is added to an area and withdrawn', async ({ phone, backend }) =
   await phone.getField('Reason').fill(reason);
   await phone.getButton(/^Starts, day/).click();
   await chooseDayNextMonth(phone, 26);
-  await phone.getButton(/^Ends, day/).click();
-  await chooseDayNextMonth(phone, 27);
+  await expect(phone.getButton(/^Ends, day: .*\b27 /)).toBeVisible();
   await phone.capture('admin/closure-form');
   await phone.getButton('Save closure').click();
   await phone.getButton('Close stores').click();
@@ -182,7 +182,7 @@ test('recording the payout of a closed wallet closes its ticket', async ({ phone
   await phone.getButton('Record return of ₹480').click();
   await phone.getField('Bank reference').fill('UTR4417');
   await phone.capture('admin/wallet-payout');
-  await phone.getButton('Record payout').click();
+  await phone.getButton('Mark as sent').click();
 
   await expect(phone.getText('This ticket is closed.')).toBeVisible();
   await expect(phone.getText('Wallet ₹0')).toBeVisible();

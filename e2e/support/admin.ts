@@ -18,10 +18,6 @@ export async function launchAsAdmin(phone: Phone, backend: Backend, url = '/'): 
   await phone.launch({ account, url });
 }
 
-export async function openTab(phone: Phone, name: string): Promise<void> {
-  await phone.page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
-}
-
 export async function chooseChip(phone: Phone, name: string): Promise<void> {
   await phone.page.getByRole('checkbox', { name, exact: true }).click();
 }

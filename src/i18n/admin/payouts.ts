@@ -17,6 +17,7 @@ export const payoutText = {
   entryCount: (count: number) => formatCount(count, 'entry', 'entries'),
   recordPayout: 'Record payout',
   payoutRecorded: 'Payout recorded',
+  markAsSent: 'Mark as sent',
   bankReference: 'Bank reference',
   bankReferenceHint: 'Make the transfer at the bank first. This record can’t be changed.',
   reference: (bankReference: string) => `Ref. ${bankReference}`,

@@ -20,10 +20,10 @@ beforeEach(() => {
   phone = createTestPhone(ADMIN);
 });
 
-async function recordTransfer(rowName: RegExp, submitLabel: string) {
+async function recordTransfer(rowName: RegExp) {
   await pressButton(rowName);
   await fillField('Bank reference', 'UTR123');
-  await pressButton(new RegExp(`^${submitLabel}$`));
+  await pressButton('Mark as sent');
 }
 
 describe('tickets', () => {
@@ -62,7 +62,7 @@ describe('tickets', () => {
     }));
     await launchSignedIn(phone, TICKET_URL);
 
-    await recordTransfer(/Record return of ₹480/, 'Record payout');
+    await recordTransfer(/Record return of ₹480/);
 
     expect(phone.server.getRequests('post', '/admin/tickets/{ticketId}/payout')).toMatchObject([
       { body: { bankReference: 'UTR123', amountPaise: 48_000 } },
@@ -74,7 +74,7 @@ describe('payouts', () => {
   it('moves a statement to Paid with its bank reference', async () => {
     await launchSignedIn(phone, '/admin/payouts');
 
-    await recordTransfer(/Pondy Bazaar Cellars/, 'Record payout');
+    await recordTransfer(/Pondy Bazaar Cellars/);
     await screen.findByText('Payout recorded');
     await pressControl('tab', 'Paid');
 
@@ -86,7 +86,7 @@ describe('payouts', () => {
     phone.server.refuse('post', path, 409, 'statement_already_paid');
     await launchSignedIn(phone, '/admin/payouts');
 
-    await recordTransfer(/Pondy Bazaar Cellars/, 'Record payout');
+    await recordTransfer(/Pondy Bazaar Cellars/);
 
     expect(await screen.findByText(/payout is already recorded/)).toBeOnTheScreen();
   });
@@ -104,7 +104,7 @@ describe('payouts', () => {
   it('removes a refunded late top-up from the queue', async () => {
     await launchSignedIn(phone, '/admin/late-top-ups');
 
-    await recordTransfer(/₹500/, 'Record refund');
+    await recordTransfer(/₹500/);
 
     await screen.findByText('Refund recorded');
     expect(await screen.findByText('Nothing to refund')).toBeOnTheScreen();

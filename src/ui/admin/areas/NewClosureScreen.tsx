@@ -32,6 +32,8 @@ const closureSchema = z
     message: text.endBeforeStart,
   });
 
+const DAY_MS = 24 * 60 * 60_000;
+
 /** All of tomorrow, since most closures are one dry day. */
 function createDefaultClosure(): ClosureRequest {
   const getMidnight = (dayCount: number) =>
@@ -65,11 +67,17 @@ function ClosureForm({ area }: { area: AdminAreaView }) {
   const { confirmAction } = usePrompts();
   const addClosure = useAddClosure(area.id);
   const [defaultValues] = useState(createDefaultClosure);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, formState, getValues, handleSubmit, setValue } = useForm({
     resolver: zodResolver(closureSchema),
     defaultValues,
   });
   useDiscardConfirmation(formState.isDirty && !addClosure.isSuccess);
+
+  function moveEndAfter(startsAt: string): void {
+    const startMs = Date.parse(startsAt);
+    if (Date.parse(getValues('endsAt')) > startMs) return;
+    setValue('endsAt', new Date(startMs + DAY_MS).toISOString());
+  }
 
   async function submitClosure(closure: ClosureRequest): Promise<void> {
     const request = text.confirmClosure(area.name, text.period(closure));
@@ -96,7 +104,10 @@ function ClosureForm({ area }: { area: AdminAreaView }) {
             <DateTimeField
               label={text[name]}
               value={field.value}
-              onChange={field.onChange}
+              onChange={(timestamp) => {
+                field.onChange(timestamp);
+                if (name === 'startsAt') moveEndAfter(timestamp);
+              }}
               error={fieldState.error?.message}
             />
           )}

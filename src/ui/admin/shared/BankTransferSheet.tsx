@@ -33,7 +33,7 @@ export function BankTransferSheet({ mutation, onSubmit, ...props }: BankTransfer
   return (
     <FormSheet
       title={props.title}
-      submitLabel={props.title}
+      submitLabel={text.markAsSent}
       onSubmit={form.handleSubmit((transfer) => onSubmit(transfer))}
       onClose={props.onClose}
       isBusy={mutation.isPending}

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { hasErrorCode } from '@/api/ApiError';
@@ -139,8 +140,9 @@ export function NewStoreScreen() {
 
 export function EditStoreScreen({ storeId }: { storeId: string }) {
   const storeQuery = useAdminStore(storeId);
+  const [mountedAt] = useState(Date.now);
   // Saving a form that started from the cache would undo hours that staff have changed since.
-  const isCurrent = storeQuery.isFetchedAfterMount;
+  const isCurrent = storeQuery.dataUpdatedAt >= mountedAt;
   return (
     <ScreenLoader
       title={text.edit}
