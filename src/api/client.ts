@@ -57,7 +57,10 @@ export function createApiClient(options: ApiClientOptions): ApiRequest {
     const timeoutMs = 'bodySerializer' in init ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
     const timer = setTimeout(() => controller.abort(), timeoutMs);
     try {
-      return await client.request(method, path, { ...init, signal: controller.signal });
+      const result = await client.request(method, path, { ...init, signal: controller.signal });
+      // On Android, Expo's fetch resolves an aborted body with the part that had arrived.
+      if (controller.signal.aborted) throw new ApiError('timeout');
+      return result;
     } catch {
       options.onReachabilityChange(false);
       throw new ApiError(controller.signal.aborted ? 'timeout' : 'unreachable');

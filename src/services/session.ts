@@ -33,7 +33,8 @@ export async function loadSession(
   storedValues: StoredValues,
   clearCache: () => Promise<void>,
 ) {
-  let token = await secureStorage.getItem(TOKEN_KEY);
+  // Android cannot decrypt the token once its keystore has been reset; the user signs in again.
+  let token = await secureStorage.getItem(TOKEN_KEY).catch(() => null);
 
   /** Erases everything on the device that belongs to the account. */
   async function end(): Promise<void> {
@@ -56,7 +57,7 @@ export async function loadSession(
     await storedValues.setValue(SIGNED_IN_USER, result.user);
   }
 
-  // The iOS keychain outlives a reinstall, and an Android backup restores all but the token.
+  // The iOS keychain outlives a reinstall, and an unreadable token leaves a stored user.
   const hasUser = storedValues.getValue(SIGNED_IN_USER) !== null;
   if (hasUser !== (token !== null)) await end();
 
