@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import WineOff from 'lucide-react-native/icons/wine-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { crashText } from '@/i18n/crash';
@@ -25,7 +25,7 @@ export function CrashScreen({ isRepeated, onRestart }: CrashScreenProps) {
         <ScrollContent>
           <Column grow justify="center">
             <MessageView
-              icon={WineOff}
+              icon={TriangleAlert}
               tone="warning"
               title={crashText.title}
               message={crashText.message}

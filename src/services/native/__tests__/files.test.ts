@@ -7,7 +7,7 @@ import { filesAdapter } from '@/services/native/files';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-function shareText(text: string, name = 'statement.csv') {
+function shareCsvFile(text: string, name = 'statement.csv') {
   const content = new TextEncoder().encode(text);
   return filesAdapter.shareFile({ name, mimeType: 'text/csv', content });
 }
@@ -36,15 +36,15 @@ it('returns null when the user cancels', async () => {
 });
 
 it('replaces an earlier shared file of the same name', async () => {
-  await shareText('the first statement');
+  await shareCsvFile('the first statement');
 
-  await shareText('second');
+  await shareCsvFile('second');
 
   expect(await getSharedFile().text()).toBe('second');
 });
 
 it('keeps path separators out of the file name', async () => {
-  await shareText('rows', 'M/s Rao #2.csv');
+  await shareCsvFile('rows', 'M/s Rao #2.csv');
 
   expect(getSharedFile().name).toBe('M-s-Rao-2.csv');
 });
@@ -52,5 +52,5 @@ it('keeps path separators out of the file name', async () => {
 it('rejects when the share sheet fails', async () => {
   jest.mocked(shareAsync).mockRejectedValueOnce(new Error('Another share request is pending'));
 
-  await expect(shareText('rows')).rejects.toThrow('Another share request');
+  await expect(shareCsvFile('rows')).rejects.toThrow('Another share request');
 });
