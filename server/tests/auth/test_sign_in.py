@@ -1,9 +1,14 @@
 import asyncio
 
 import pytest
+from sqlalchemy import update
 
+from pegwise.auth.models import CodePurpose, OneTimeCode
+from pegwise.auth.one_time_codes import hash_code
 from pegwise.auth.tasks import delete_expired_credentials
+from pegwise.core.unit_of_work import open_unit_of_work
 from tests.support.assertions import get_refusal
+from tests.support.locks import start_blocked_request
 
 PHONE = "+919876543210"
 
@@ -68,6 +73,18 @@ async def test_parallel_guesses_get_three_attempts(request_code, verify_code):
     responses = await asyncio.gather(*(verify_code(wrong_code) for _ in range(20)))
 
     assert [response.status_code for response in responses].count(400) == 2
+
+
+async def test_guess_is_compared_under_the_row_lock(resources, request_code, verify_code):
+    """Otherwise parallel guesses are all compared before the third failure is counted."""
+    next_code = create_wrong_code(await request_code())
+
+    async with open_unit_of_work(resources) as unit:
+        code_hash = hash_code(unit, PHONE, CodePurpose.SIGN_IN, next_code)
+        await unit.session.execute(update(OneTimeCode).values(code_hash=code_hash))
+        task = await start_blocked_request(unit, verify_code(next_code))
+
+    assert (await task).status_code == 200
 
 
 async def test_resend_keeps_the_failure_count(request_code, verify_code, clock):

@@ -3,7 +3,7 @@
 import secrets
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam, update
+from sqlalchemy import bindparam, case, update
 from sqlalchemy.dialects.postgresql import insert
 
 from pegwise.auth.errors import (
@@ -31,17 +31,22 @@ SMS_FORMATTERS = {
     CodePurpose.ORDER: format_order_code_sms,
 }
 
-# A locked record has no code_hash, so it never matches.
-CONSUME_STATEMENT = (
+IS_MATCH = OneTimeCode.code_hash == bindparam("entered_hash")
+# Right or wrong, a guess waits for the row lock before it is compared, so parallel guesses get no
+# more attempts than consecutive ones. A used or locked record has no code_hash.
+GUESS_STATEMENT = (
     update(OneTimeCode)
     .where(
         OneTimeCode.phone == bindparam("owner_phone"),
         OneTimeCode.purpose == bindparam("code_purpose"),
-        OneTimeCode.code_hash == bindparam("entered_hash"),
+        OneTimeCode.code_hash.is_not(None),
         OneTimeCode.expires_at > bindparam("now"),
     )
-    .values(code_hash=None, failure_count=0)
-    .returning(OneTimeCode.phone)
+    .values(
+        code_hash=case((IS_MATCH, None), else_=OneTimeCode.code_hash),
+        failure_count=case((IS_MATCH, 0), else_=OneTimeCode.failure_count + 1),
+    )
+    .returning(OneTimeCode.failure_count)
 )
 
 
@@ -93,16 +98,15 @@ async def consume_code(unit: UnitOfWork, phone: str, purpose: CodePurpose, code:
         "entered_hash": hash_code(unit, phone, purpose, code),
         "now": unit.now,
     }
-    if await unit.fetch_rows(CONSUME_STATEMENT, parameters):
+    rows = await unit.fetch_rows(GUESS_STATEMENT, parameters)
+    if rows and rows[0].failure_count == 0:
         return
 
-    record = await unit.session.get(OneTimeCode, (phone, purpose), with_for_update=True)
+    record = await unit.session.get(OneTimeCode, (phone, purpose))
     if record:
         check_not_locked(record, unit.now)
-    if record is None or record.code_hash is None or record.expires_at <= unit.now:
+    if record is None or not rows:
         raise CodeExpiredError("No valid code exists for this phone; request a new one.")
-
-    record.failure_count += 1
     if record.failure_count >= MAX_FAILURE_COUNT:
         record.code_hash = None
         record.failure_count = 0
