@@ -8,6 +8,7 @@ from pegwise.areas.models import Area, Closure
 from pegwise.scanpay.qr import format_qr_text
 from pegwise.stores.models import Store
 from tests.support.assertions import get_refusal
+from tests.support.locks import send_during_store_closure
 from tests.support.payments import get_json, post_scan_payment
 
 
@@ -136,3 +137,11 @@ async def test_area_closure_stops_payments(client, factory, clock, store, custom
     response = await post_scan_payment(client, customer, store, 100)
 
     assert get_refusal(response) == (409, "area_closed")
+
+
+async def test_payment_does_not_deadlock_with_a_store_closure(client, resources, store, customer):
+    request = post_scan_payment(client, customer, store, 100)
+
+    response = await send_during_store_closure(resources, store, customer, request)
+
+    assert response.status_code == 201

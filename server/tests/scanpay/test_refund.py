@@ -7,6 +7,7 @@ from pegwise.audit.models import AuditEntry
 from pegwise.auth.models import User
 from pegwise.earnings.models import Earning, EarningSource
 from tests.support.assertions import get_refusal
+from tests.support.locks import send_during_store_closure
 from tests.support.payments import post_refund, post_scan_payment
 
 
@@ -83,3 +84,13 @@ async def test_deleted_account_takes_no_refund(client, factory, clock, staff, cu
     response = await post_refund(client, staff, payment, 100)
 
     assert get_refusal(response) == (409, "payer_account_deleted")
+
+
+async def test_refund_does_not_deadlock_with_a_store_closure(
+    client, resources, store, staff, customer, payment
+):
+    request = post_refund(client, staff, payment, 100)
+
+    response = await send_during_store_closure(resources, store, customer, request)
+
+    assert response.status_code == 200

@@ -24,7 +24,7 @@ from pegwise.scanpay.schemas import (
     StorePaymentQr,
     StorePaymentView,
 )
-from pegwise.scanpay.service import load_payable_store, pay_store, refund_payment
+from pegwise.scanpay.service import lock_payable_store, pay_store, refund_payment
 from pegwise.stores.service import check_store_affiliated, load_store
 
 router = APIRouter(tags=["scan and pay"])
@@ -48,7 +48,7 @@ def build_store_view(payment: ScanPayment, staff_id: UUID) -> StorePaymentView:
 @router.post("/scanpay/resolve")
 async def resolve_payment_qr(unit: Unit, user: CurrentUser, scanned: ScannedQr) -> PayeeStore:
     """Give the store that a scanned text pays, or the reason why it cannot be paid."""
-    return PayeeStore.model_validate(await load_payable_store(unit, user, scanned.qr_text))
+    return PayeeStore.model_validate(await lock_payable_store(unit, user, scanned.qr_text))
 
 
 @router.post("/scanpay", status_code=201)

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from pegwise.areas.age import check_age
-from pegwise.areas.service import check_area_active, check_no_area_closure, load_area
+from pegwise.areas.service import check_area_active, check_no_area_closure
 from pegwise.audit.service import record_audit_entry
 from pegwise.auth.models import User
 from pegwise.auth.sessions import AuthenticatedUser
@@ -12,6 +12,7 @@ from pegwise.core.money import format_rupees
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.earnings.models import EarningSource
 from pegwise.earnings.recording import record_earning
+from pegwise.orders.store_lock import lock_store_for_sale
 from pegwise.scanpay.errors import (
     OwnPaymentRefundError,
     PayerDeletedError,
@@ -20,21 +21,20 @@ from pegwise.scanpay.errors import (
     RefundWindowClosedError,
 )
 from pegwise.scanpay.models import ScanPayment
-from pegwise.scanpay.qr import load_store_by_qr
+from pegwise.scanpay.qr import load_store_id_by_qr
 from pegwise.scanpay.schemas import ScanPayRequest
 from pegwise.stores.models import Store
-from pegwise.stores.service import check_store_affiliated, load_store
+from pegwise.stores.service import check_store_affiliated
 from pegwise.wallet.ledger import debit_wallet, lock_wallet, refund_wallet
 from pegwise.wallet.models import TransactionType
 
 REFERENCE_LENGTH = 6
 
 
-async def load_payable_store(unit: UnitOfWork, user: AuthenticatedUser, qr_text: str) -> Store:
-    """Return the store of `qr_text`, or refuse if `user` may not pay there now."""
-    store = await load_store_by_qr(unit.session, qr_text)
+async def lock_payable_store(unit: UnitOfWork, user: AuthenticatedUser, qr_text: str) -> Store:
+    """Lock the store of `qr_text`, or refuse if `user` may not pay there now."""
+    store, area = await lock_store_for_sale(unit, await load_store_id_by_qr(unit.session, qr_text))
     check_store_affiliated(store)
-    area = await load_area(unit.session, store.area_id)
     check_area_active(area)
     check_age(user.dob, area.min_age, unit.now)
     await check_no_area_closure(unit, area.id)
@@ -44,9 +44,8 @@ async def load_payable_store(unit: UnitOfWork, user: AuthenticatedUser, qr_text:
 async def pay_store(
     unit: UnitOfWork, payment_id: UUID, user: AuthenticatedUser, request: ScanPayRequest
 ) -> None:
-    store = await load_payable_store(unit, user, request.qr_text)
+    store = await lock_payable_store(unit, user, request.qr_text)
     reference = generate_code(REFERENCE_LENGTH)
-    # The foreign key locks the store, which comes before the wallet in the lock order.
     unit.session.add(
         ScanPayment(
             id=payment_id,
@@ -99,11 +98,11 @@ async def check_refundable(
 async def refund_payment(
     unit: UnitOfWork, staff_id: UUID, store_id: UUID, payment_id: UUID, amount_paise: int
 ) -> ScanPayment:
+    store, _area = await lock_store_for_sale(unit, store_id)
     payment = await unit.session.get(ScanPayment, payment_id, with_for_update=True)
     if payment is None or payment.store_id != store_id:
         raise NotFoundError(f"Store {store_id} has no payment with id {payment_id}.")
     await check_refundable(unit, payment, staff_id, amount_paise)
-    store = await load_store(unit.session, store_id)
     payment.refunded_paise, payment.refunded_at = amount_paise, unit.now
     await refund_wallet(
         unit,
