@@ -1,6 +1,6 @@
 """The ways in which a gift's price returns to its sender. Each needs the gift's row lock."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 
 from sqlalchemy import select
 
@@ -44,7 +44,7 @@ async def close_gift(
 
 async def refund_gifts(unit: UnitOfWork, gifts: Iterable[Gift], cause: RefundCause) -> None:
     """Refund the Sent `gifts` in full, in wallet lock order."""
-    # One flush then writes all the gifts and ledger rows.
+    # One flush then writes all the gifts.
     with unit.session.no_autoflush:
         for gift in sorted(gifts, key=lambda gift: gift.sender_id):
             gift.refund_cause = cause
@@ -53,12 +53,16 @@ async def refund_gifts(unit: UnitOfWork, gifts: Iterable[Gift], cause: RefundCau
             )
 
 
-async def decline_received_gifts(unit: UnitOfWork, phone: str) -> None:
-    """Decline every open gift to the E.164 number `phone`."""
+async def lock_received_gifts(unit: UnitOfWork, phone: str) -> Sequence[Gift]:
+    """Lock every open gift to the E.164 number `phone`."""
     gifts = await unit.session.scalars(
         select(Gift)
         .where(Gift.recipient_phone == phone, Gift.status == GiftStatus.SENT)
         .order_by(Gift.id)
         .with_for_update()
     )
-    await refund_gifts(unit, gifts, RefundCause.DECLINED)
+    return gifts.all()
+
+
+async def decline_received_gifts(unit: UnitOfWork, phone: str) -> None:
+    await refund_gifts(unit, await lock_received_gifts(unit, phone), RefundCause.DECLINED)

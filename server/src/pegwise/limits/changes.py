@@ -3,8 +3,11 @@
 from datetime import timedelta
 from uuid import UUID
 
+from pegwise.auth.sessions import AuthenticatedUser
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.events.publisher import Topic, publish_user_event
+from pegwise.gifts.models import RefundCause
+from pegwise.gifts.refunds import lock_received_gifts, refund_gifts
 from pegwise.limits.service import RAISE_DELAY, get_monthly_limit
 from pegwise.wallet.ledger import lock_wallet
 from pegwise.wallet.models import Wallet
@@ -26,8 +29,14 @@ async def change_monthly_limit(unit: UnitOfWork, user_id: UUID, limit_paise: int
     return wallet
 
 
-async def extend_exclusion(unit: UnitOfWork, user_id: UUID, days: int) -> Wallet:
-    wallet = await lock_wallet(unit, user_id)
+async def extend_exclusion(unit: UnitOfWork, user: AuthenticatedUser, days: int) -> Wallet:
+    """Exclude `user` for at least `days`, and decline the open gifts to their number."""
+    gifts = await lock_received_gifts(unit, user.phone)
+    user_ids = sorted({user.id, *(gift.sender_id for gift in gifts)})
+    wallets = {user_id: await lock_wallet(unit, user_id) for user_id in user_ids}
+    await refund_gifts(unit, gifts, RefundCause.DECLINED)
+
+    wallet = wallets[user.id]
     wallet.excluded_until = max(unit.now + timedelta(days=days), wallet.excluded_until or unit.now)
-    publish_user_event(unit, user_id, Topic.WALLET)
+    publish_user_event(unit, user.id, Topic.WALLET)
     return wallet

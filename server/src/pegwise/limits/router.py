@@ -2,7 +2,6 @@ from fastapi import APIRouter
 
 from pegwise.auth.dependencies import CurrentUser
 from pegwise.core.unit_of_work import Unit
-from pegwise.gifts.refunds import decline_received_gifts
 from pegwise.limits.changes import change_monthly_limit, extend_exclusion
 from pegwise.limits.schemas import SelfExclusionRequest, SpendingLimitChange, SpendingLimitsView
 from pegwise.limits.views import build_limits_view
@@ -24,8 +23,5 @@ async def start_self_exclusion(
     unit: Unit, user: CurrentUser, request: SelfExclusionRequest
 ) -> SpendingLimitsView:
     """Stop payments and top-ups and decline gifts for `days`; it can only be extended."""
-    wallet = await extend_exclusion(unit, user.id, request.days)
-    # Declining locks gifts and their senders' wallets, so this wallet's lock is released first.
-    await unit.commit()
-    await decline_received_gifts(unit, user.phone)
+    wallet = await extend_exclusion(unit, user, request.days)
     return await build_limits_view(unit, wallet)

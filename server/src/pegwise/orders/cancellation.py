@@ -23,7 +23,7 @@ REFUND_DESCRIPTIONS = {
 
 async def refund_orders(unit: UnitOfWork, orders: Iterable[Order], status: OrderStatus) -> None:
     """Close the locked, open `orders` with `status`, and refund them in wallet lock order."""
-    # One flush then writes all the orders and ledger rows.
+    # One flush then writes all the orders.
     with unit.session.no_autoflush:
         for order in sorted(orders, key=lambda order: order.user_id):
             close_order(unit, order, status)
