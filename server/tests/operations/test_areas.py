@@ -62,6 +62,12 @@ async def test_added_closure_is_listed(call_as_admin, add_closure):
     assert [listed["id"] for listed in area["closures"]] == [closure["id"]]
 
 
+async def test_retried_closure_is_added_once(add_closure):
+    first_closure = (await add_closure(24, 48)).json()["closure"]
+
+    assert (await add_closure(24, 48)).json()["closure"]["id"] == first_closure["id"]
+
+
 async def test_closure_that_prevents_collection_refunds_and_tells_the_customer(
     factory, sms, add_closure, customer
 ):

@@ -109,6 +109,35 @@ async def test_reply_reopens_an_answered_ticket(customer, admin, ticket_path, se
     assert response.json()["status"] == "open"
 
 
+@pytest.mark.parametrize(("minutes", "expected_count"), [(1, 2), (10, 3)])
+async def test_repeated_reply_is_a_retry_for_ten_minutes(
+    clock, customer, ticket_path, send_message, minutes, expected_count
+):
+    await send_message(customer, ticket_path, "Any news?")
+    clock.advance(minutes=minutes)
+
+    response = await send_message(customer, ticket_path, "Any news?")
+
+    assert len(response.json()["messages"]) == expected_count
+
+
+async def test_retried_answer_is_added_once(admin, ticket_path, send_message):
+    await send_message(admin, f"/admin{ticket_path}", "Which bottle?")
+
+    response = await send_message(admin, f"/admin{ticket_path}", "Which bottle?")
+
+    assert len(response.json()["messages"]) == 2
+
+
+async def test_same_reply_to_another_question_is_added(customer, admin, ticket_path, send_message):
+    await send_message(customer, ticket_path, "Yes")
+    await send_message(admin, f"/admin{ticket_path}", "Was it the rum?")
+
+    response = await send_message(customer, ticket_path, "Yes")
+
+    assert len(response.json()["messages"]) == 4
+
+
 async def test_closed_ticket_takes_no_reply(client, customer, admin, ticket_path, send_message):
     await client.post(f"/admin{ticket_path}/close", headers=admin.headers)
 

@@ -76,7 +76,12 @@ async def add_area_closure(
     if request.ends_at <= unit.now:
         raise ClosurePeriodError("endsAt is in the past.")
     store_ids = await lock_stores(unit.session, Store.area_id == area.id)
-    closure = Closure(area_id=area.id, **dict(request))
+    values = {"area_id": area.id, **dict(request)}
+    # An identical closure means that this request is a retry after a lost response.
+    if closure := await unit.session.scalar(select(Closure).filter_by(**values)):
+        return AddedClosure(closure=ClosureView.model_validate(closure), cancelled_order_count=0)
+
+    closure = Closure(**values)
     unit.session.add(closure)
     await unit.session.flush()
     cancelled_count = await cancel_uncollectable_orders(unit, store_ids, request.reason)

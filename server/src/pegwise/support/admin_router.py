@@ -11,14 +11,14 @@ from pegwise.core.schemas import Page
 from pegwise.core.unit_of_work import Unit
 from pegwise.orders.models import Order
 from pegwise.support import closed_wallets
-from pegwise.support.models import MessageAuthor, Ticket, TicketStatus
+from pegwise.support.models import Ticket, TicketStatus
 from pegwise.support.schemas import (
     AdminTicketQuery,
     AdminTicketView,
     TicketReply,
     WalletPayoutRequest,
 )
-from pegwise.support.service import add_message, load_ticket, set_ticket_status
+from pegwise.support.service import add_support_answer, load_ticket, set_ticket_status
 from pegwise.support.views import build_admin_ticket_view, build_admin_ticket_views
 
 TicketIdPath = Annotated[UUID, Path(alias="ticketId")]
@@ -54,10 +54,7 @@ async def answer_ticket(
     unit: Unit, admin: Admin, ticket_id: TicketIdPath, reply: TicketReply
 ) -> AdminTicketView:
     """Add a message from support and mark the ticket answered."""
-    ticket = await load_ticket(unit.session, ticket_id, lock=True)
-    add_message(unit, ticket, MessageAuthor.SUPPORT, reply.text)
-    summary = f"Answered ticket {ticket.number}."
-    record_audit_entry(unit, admin.id, "ticket.answer", ticket.id, summary)
+    ticket = await add_support_answer(unit, admin.id, ticket_id, reply.text)
     return await build_admin_ticket_view(unit.session, ticket)
 
 

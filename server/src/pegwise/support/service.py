@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pegwise.account.locking import lock_active_user
+from pegwise.audit.service import record_audit_entry
 from pegwise.core.errors import InvalidRequestError, NotFoundError
 from pegwise.core.hashing import compute_keyed_hash
 from pegwise.core.unit_of_work import UnitOfWork
@@ -28,6 +29,7 @@ from pegwise.support.schemas import TicketForm
 RATE_LIMIT_WINDOW = timedelta(days=1)
 TICKETS_PER_DAY = 10
 REPLIES_PER_DAY = 50
+REPLY_RETRY_WINDOW = timedelta(minutes=10)
 
 
 async def load_ticket(
@@ -123,8 +125,39 @@ def add_message(unit: UnitOfWork, ticket: Ticket, author: MessageAuthor, text: s
     )
 
 
+async def is_retried_message(
+    unit: UnitOfWork, ticket: Ticket, author: MessageAuthor, text: str
+) -> bool:
+    """Tell whether the locked `ticket` has just received this message, as after a lost response."""
+    last_message = await unit.session.scalar(
+        select(TicketMessage)
+        .where(TicketMessage.ticket_id == ticket.id)
+        .order_by(TicketMessage.id.desc())
+        .limit(1)
+    )
+    return (
+        last_message is not None
+        and (last_message.author, last_message.text) == (author, text)
+        and unit.now < last_message.created_at + REPLY_RETRY_WINDOW
+    )
+
+
+async def add_support_answer(
+    unit: UnitOfWork, admin_id: UUID, ticket_id: UUID, text: str
+) -> Ticket:
+    ticket = await load_ticket(unit.session, ticket_id, lock=True)
+    if await is_retried_message(unit, ticket, MessageAuthor.SUPPORT, text):
+        return ticket
+    add_message(unit, ticket, MessageAuthor.SUPPORT, text)
+    summary = f"Answered ticket {ticket.number}."
+    record_audit_entry(unit, admin_id, "ticket.answer", ticket.id, summary)
+    return ticket
+
+
 async def add_customer_reply(unit: UnitOfWork, user_id: UUID, ticket_id: UUID, text: str) -> Ticket:
     ticket = await load_ticket(unit.session, ticket_id, owner_id=user_id, lock=True)
+    if await is_retried_message(unit, ticket, MessageAuthor.CUSTOMER, text):
+        return ticket
     await consume_rate_limit(unit, f"ticket_reply:{user_id}", REPLIES_PER_DAY, RATE_LIMIT_WINDOW)
     add_message(unit, ticket, MessageAuthor.CUSTOMER, text)
     return ticket
