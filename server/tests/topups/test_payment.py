@@ -68,6 +68,18 @@ async def test_top_up_fails_after_ten_minutes_of_an_outage(
     assert transaction["status"] == expected_status
 
 
+@pytest.mark.parametrize(("seconds", "expected_balance_paise"), [(605, 50_000), (630, 0)])
+async def test_success_is_credited_until_the_final_check(
+    resources, factory, clock, provider, customer, top_up, seconds, expected_balance_paise
+):
+    provider.set_status(top_up["id"], PaymentStatus.SUCCEEDED)
+    clock.advance(seconds=seconds)
+
+    await poll_pending_top_ups(resources)
+
+    assert await factory.get_balance(customer) == expected_balance_paise
+
+
 async def test_replay_gives_the_same_top_up_and_payment_url(client, customer, top_up):
     assert (await post_top_up(client, customer, 50_000, key="first")).json() == top_up
 

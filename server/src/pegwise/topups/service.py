@@ -18,6 +18,8 @@ from pegwise.wallet.ledger import change_balance, insert_transaction, lock_walle
 from pegwise.wallet.models import TransactionStatus, TransactionType, WalletTransaction
 
 PAYMENT_WINDOW = timedelta(minutes=10)
+# The check after the window still credits a payment that was made in its last seconds.
+FINAL_CHECK_GRACE_PERIOD = timedelta(seconds=30)
 LATE_CHECK_WINDOW = timedelta(days=3)
 MAX_PENDING_TOP_UPS = 10
 
@@ -77,10 +79,10 @@ async def apply_payment_status(
     """Advance the locked `top_up`. `payment_status` is None if the provider did not answer."""
     has_succeeded = payment_status == PaymentStatus.SUCCEEDED
     if top_up.status == TransactionStatus.PENDING:
-        if payment_status == PaymentStatus.FAILED or top_up.expires_at <= unit.now:
-            await finish_top_up(unit, top_up, TransactionStatus.FAILED)
-        elif has_succeeded:
+        if has_succeeded and unit.now < top_up.expires_at + FINAL_CHECK_GRACE_PERIOD:
             await finish_top_up(unit, top_up, TransactionStatus.DONE)
+        elif payment_status == PaymentStatus.FAILED or top_up.expires_at <= unit.now:
+            await finish_top_up(unit, top_up, TransactionStatus.FAILED)
 
     if top_up.status == TransactionStatus.FAILED and top_up.late_success_at is None:
         if has_succeeded:
