@@ -6,6 +6,10 @@ export function prepareBrowser(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
   const style = document.createElement('style');
-  style.textContent = 'input, textarea { outline: none } * { scrollbar-width: none }';
+  style.textContent = `
+    input, textarea { outline: none }
+    * { scrollbar-width: none }
+    div:has(+ input[role='switch']) { background-color: #fff !important }
+  `;
   document.head.append(style);
 }

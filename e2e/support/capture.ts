@@ -8,11 +8,14 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const LAYOUT_DELAY_MS = 350;
 const REGULAR_SIZE = { width: 390, height: 844 };
 const SMALL_SIZE = { width: 320, height: 640 };
+/** A browser has no font scale. This width has as little room for text as a phone at 160%. */
+const LARGE_TEXT_SIZE = { width: 244, height: 528 };
 
 // The last variant is the suite's default, so the test continues as it was.
 const VARIANTS = [
   { colorScheme: 'dark', size: REGULAR_SIZE },
   { colorScheme: 'dark', size: SMALL_SIZE },
+  { colorScheme: 'light', size: LARGE_TEXT_SIZE },
   { colorScheme: 'light', size: SMALL_SIZE },
   { colorScheme: 'light', size: REGULAR_SIZE },
 ] as const;

@@ -138,9 +138,7 @@ export function usePaymentRecovery(
 
   useEffect(() => {
     if (!outcome) return;
-    // A created top-up has no receipt yet. It shows as pending, and the screen keeps its input.
-    const isPendingTopUp = outcome.kind === 'topup' && outcome.resourceId !== null;
-    if (!isPendingTopUp) reportOutcome(outcome.kind, outcome.resourceId);
+    reportOutcome(outcome.kind, outcome.resourceId);
     void clearAttempt(storedValues);
     void queryClient.invalidateQueries();
   }, [outcome, queryClient, storedValues]);

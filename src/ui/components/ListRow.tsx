@@ -47,7 +47,7 @@ export function ListRow({ trailing, action, onPress, ...props }: ListRowProps) {
       )}
     </Row>
   );
-  const contentStyle = [styles.content, !isLargeText && styles.fill];
+  const contentStyle = [styles.content, !isLargeText && styles.fill, Boolean(action) && styles.beforeAction];
   return (
     <View style={!isLargeText && styles.row}>
       {onPress ? (
@@ -63,14 +63,16 @@ export function ListRow({ trailing, action, onPress, ...props }: ListRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  fill: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  // An action that would leave the text less than this basis wraps below it.
+  fill: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   content: {
     minHeight: 56,
     justifyContent: 'center',
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.md + 2,
   },
+  beforeAction: { paddingEnd: SPACING.sm },
   text: { gap: 1 },
   trailing: { alignItems: 'flex-end', gap: SPACING.xs, maxWidth: '45%' },
   action: {

@@ -11,11 +11,10 @@ import { commonText } from '@/i18n/common';
 import { usePrompts } from '@/providers/PromptsContext';
 import { useStackOptions } from '@/ui/components/navigators';
 
-const RECEIPT_ROUTES: Record<PaymentKind, (id: string) => Href> = {
+const RECEIPT_ROUTES: Record<Exclude<PaymentKind, 'topup'>, (id: string) => Href> = {
   order: (id) => `/order/${id}`,
   gift: (id) => `/gift/${id}`,
   scanpay: (id) => `/payment/${id}`,
-  topup: () => '/wallet',
 };
 
 /** Renders nothing; it keeps the signed-in user's data current. */
@@ -28,6 +27,8 @@ function BackgroundSync() {
   useMapTelemetrySync();
   usePaymentRecovery((kind, resourceId) => {
     if (resourceId === null) return showToast(commonText.lastPaymentNotMade);
+    // A created top-up has no receipt yet. It shows as pending, and the screen keeps its input.
+    if (kind === 'topup') return;
     if (kind === 'order') void setCart(null);
     // The screen that was paying closes, so that Back cannot lead to paying again.
     if (router.canDismiss()) router.dismissAll();
