@@ -38,8 +38,6 @@ function generateNativeProjects(projectDirectory: string): void {
     cpSync(name, path.join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), path.join(projectDirectory, 'node_modules'));
-  process.env.FIREBASE_ANDROID_FILE = path.resolve('scripts/placeholders/firebase.json');
-  process.env.FIREBASE_IOS_FILE = path.resolve('scripts/placeholders/firebase.plist');
   runExpo(projectDirectory, ['prebuild', '--no-install']);
 }
 
