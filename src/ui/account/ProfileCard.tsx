@@ -28,7 +28,7 @@ const nameSchema = z.object({ name: createRequiredTextSchema(MAX_NAME_LENGTH) })
 function NameSheet({ initialName, onClose }: { initialName: string; onClose: () => void }) {
   const { showToast } = usePrompts();
   const updateName = useUpdateName();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(nameSchema),
     defaultValues: { name: initialName },
   });
@@ -41,7 +41,12 @@ function NameSheet({ initialName, onClose }: { initialName: string; onClose: () 
     }),
   );
   return (
-    <Sheet title={text.nameTitle} onClose={onClose} isBusy={updateName.isPending}>
+    <Sheet
+      title={text.nameTitle}
+      onClose={onClose}
+      isBusy={updateName.isPending}
+      hasUnsavedInput={formState.isDirty}
+    >
       <FormField
         control={control}
         name="name"

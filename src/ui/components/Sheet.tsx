@@ -6,10 +6,12 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/hooks/useAndroidBackButton';
 import { commonText } from '@/i18n/common';
+import { usePrompts } from '@/providers/PromptsContext';
 import { IconButton } from '@/ui/components/IconButton';
 import { Column, Row } from '@/ui/components/Layout';
 import { Typography } from '@/ui/components/Typography';
@@ -23,21 +25,36 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   /** Keeps the sheet open while its action is running. */
   isBusy?: boolean;
+  /** Makes the close button and Android's back button ask first, and turns off closing by gesture. */
+  hasUnsavedInput?: boolean;
+}
+
+/** A sibling of the screens, which VoiceOver therefore skips while a sheet is open. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
 }
 
 /**
  * A bottom sheet that is open for as long as it is rendered. Its children are rendered at the root
  * of the app, so they do not see the contexts of the screen.
  */
-export function Sheet({ title, onClose, isBusy = false, children }: SheetProps) {
+export function Sheet({ title, onClose, isBusy, hasUnsavedInput, children }: SheetProps) {
+  const { confirmAction } = usePrompts();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
+  const canCloseByGesture = !isBusy && !hasUnsavedInput;
 
   useEffect(() => {
     const sheet = sheetRef.current;
     isMountedRef.current = true;
+    // A sheet avoids the keyboard only for its own inputs, so the screen's would cover it.
+    Keyboard.dismiss();
     sheet?.present();
     return () => {
       isMountedRef.current = false;
@@ -45,9 +62,12 @@ export function Sheet({ title, onClose, isBusy = false, children }: SheetProps) 
     };
   }, []);
 
-  useAndroidBackButton(() => {
-    if (!isBusy) onClose();
-  });
+  async function requestClose(): Promise<void> {
+    if (isBusy) return;
+    if (!hasUnsavedInput || (await confirmAction(commonText.discardChanges))) onClose();
+  }
+
+  useAndroidBackButton(requestClose);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -55,11 +75,11 @@ export function Sheet({ title, onClose, isBusy = false, children }: SheetProps) 
         {...props}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
-        pressBehavior={isBusy ? 'none' : 'close'}
+        pressBehavior={canCloseByGesture ? 'close' : 'none'}
         accessible={false}
       />
     ),
-    [isBusy],
+    [canCloseByGesture],
   );
 
   return (
@@ -67,7 +87,8 @@ export function Sheet({ title, onClose, isBusy = false, children }: SheetProps) 
       ref={sheetRef}
       // The sheet also reports the dismissal that follows an unmount.
       onDismiss={() => isMountedRef.current && onClose()}
-      enablePanDownToClose={!isBusy}
+      enablePanDownToClose={canCloseByGesture}
+      containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
       stackBehavior="push"
       topInset={insets.top + SPACING.lg}
@@ -88,7 +109,12 @@ export function Sheet({ title, onClose, isBusy = false, children }: SheetProps) 
             <Typography variant="title" maxFontSizeMultiplier={1.4}>
               {title}
             </Typography>
-            <IconButton icon={X} label={commonText.close} onPress={onClose} isDisabled={isBusy} />
+            <IconButton
+              icon={X}
+              label={commonText.close}
+              onPress={requestClose}
+              isDisabled={isBusy}
+            />
           </Row>
           <IsInSheetContext value>{children}</IsInSheetContext>
         </Column>
@@ -96,3 +122,7 @@ export function Sheet({ title, onClose, isBusy = false, children }: SheetProps) 
     </BottomSheetModal>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});

@@ -36,7 +36,7 @@ export function RefundSheet({ storeId, payment, onClose }: RefundSheetProps) {
   const { confirmAction, showToast } = usePrompts();
   const refund = usePaymentRefund(storeId, payment.id);
   const [extent, setExtent] = useState<'full' | 'part'>('full');
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(
       z.object({ amount: createAmountSchema(payment.amountPaise, MIN_REFUND_PAISE) }),
     ),
@@ -55,7 +55,12 @@ export function RefundSheet({ storeId, payment, onClose }: RefundSheetProps) {
   }
 
   return (
-    <Sheet title={text.title} onClose={onClose} isBusy={refund.isPending}>
+    <Sheet
+      title={text.title}
+      onClose={onClose}
+      isBusy={refund.isPending}
+      hasUnsavedInput={formState.isDirty}
+    >
       <RowCard>
         <StorePaymentRow payment={payment} />
       </RowCard>

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useForm, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { parseHandoverCode } from '@/core/handoverCode';
@@ -33,7 +32,7 @@ export function CodeEntryForm({ storeId }: { storeId: string }) {
   const isDisabled = lockEnd !== null;
 
   const submitCode = handleSubmit(({ code }) => {
-    if (!lookUp.isPending) lookUp.mutate(code, { onSuccess: () => Keyboard.dismiss() });
+    if (!lookUp.isPending) lookUp.mutate(code);
   });
 
   function closeSheet(): void {

@@ -76,7 +76,12 @@ export function StockEntrySheet({ storeId, product, entry, onClose }: StockEntry
   const submitLabel = entry ? commonText.save : text.addToStock;
 
   return (
-    <Sheet title={entry ? text.editTitle : text.addDrink} onClose={onClose} isBusy={edit.isPending}>
+    <Sheet
+      title={entry ? text.editTitle : text.addDrink}
+      onClose={onClose}
+      isBusy={edit.isPending}
+      hasUnsavedInput={formState.isDirty}
+    >
       <RowCard>
         <ProductRow
           product={product}

@@ -2,7 +2,6 @@ import Link from 'lucide-react-native/icons/link';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { OrderView } from '@/api/schema';
 import { formatRupees } from '@/core/money';
@@ -94,11 +93,6 @@ interface LinkedOrderFieldProps {
 export function LinkedOrderField({ orderId, onChange, isRequired }: LinkedOrderFieldProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   function selectOrder(selectedId: string): void {
     onChange(selectedId);
     setIsPickerOpen(false);
@@ -111,7 +105,12 @@ export function LinkedOrderField({ orderId, onChange, isRequired }: LinkedOrderF
       {orderId ? (
         <LinkedOrder orderId={orderId} action={!isRequired && removeButton} />
       ) : (
-        <PickerButton label={text.label} value={text.choose} icon={Link} onPress={openPicker} />
+        <PickerButton
+          label={text.label}
+          value={text.choose}
+          icon={Link}
+          onPress={() => setIsPickerOpen(true)}
+        />
       )}
       {isPickerOpen && (
         <Sheet title={text.pickerTitle} onClose={() => setIsPickerOpen(false)}>

@@ -16,6 +16,26 @@ describe('account', () => {
     expect(screen.queryByText(/^Switch to/)).not.toBeOnTheScreen();
   });
 
+  it('asks before a typed name is discarded', async () => {
+    await launchSignedIn(createTestPhone(), '/account');
+    await pressButton(/Add your name/);
+    await fillField('Name', 'Meera');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByDisplayValue('Meera')).toBeOnTheScreen();
+  });
+
+  it('closes an unchanged name without a question', async () => {
+    await launchSignedIn(createTestPhone(), '/account');
+    await pressButton(/Add your name/);
+
+    await pressButton('Close');
+
+    expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen();
+  });
+
   it('keeps a name that could not be saved', async () => {
     const phone = createTestPhone();
     phone.server.refuse('patch', '/me', 500, 'internal_error');

@@ -81,6 +81,16 @@ describe('payouts', () => {
     expect(await screen.findByText('14 entries · Ref. UTR123')).toBeOnTheScreen();
   });
 
+  it('asks before a typed bank reference is discarded', async () => {
+    await launchSignedIn(phone, '/admin/payouts');
+    await pressButton(/Pondy Bazaar Cellars/);
+    await fillField('Bank reference', 'UTR123');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
+  });
+
   it('explains a payout that another admin recorded first', async () => {
     const path = '/admin/statements/{statementId}/payout';
     phone.server.refuse('post', path, 409, 'statement_already_paid');

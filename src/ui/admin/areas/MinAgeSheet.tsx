@@ -27,6 +27,7 @@ export function MinAgeSheet({ area, onClose }: { area: AdminAreaView; onClose: (
       submitLabel={commonText.save}
       onSubmit={form.handleSubmit((change) => updateArea.mutate(change, { onSuccess: onClose }))}
       onClose={onClose}
+      hasUnsavedInput={form.formState.isDirty}
       isBusy={updateArea.isPending}
       error={updateArea.error}
     >

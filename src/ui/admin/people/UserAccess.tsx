@@ -41,6 +41,7 @@ function BirthDateSheet({ user, onClose }: { user: AdminUserView; onClose: () =>
         correctBirthDate.mutate(correction, { onSuccess: finishCorrection }),
       )}
       onClose={onClose}
+      hasUnsavedInput={form.formState.isDirty}
       isBusy={correctBirthDate.isPending}
       error={correctBirthDate.error}
     >

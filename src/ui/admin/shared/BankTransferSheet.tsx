@@ -36,6 +36,7 @@ export function BankTransferSheet({ mutation, onSubmit, ...props }: BankTransfer
       submitLabel={text.markAsSent}
       onSubmit={form.handleSubmit((transfer) => onSubmit(transfer))}
       onClose={props.onClose}
+      hasUnsavedInput={form.formState.isDirty}
       isBusy={mutation.isPending}
       error={mutation.error}
     >

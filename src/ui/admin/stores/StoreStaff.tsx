@@ -34,6 +34,7 @@ function AddStaffSheet({ storeId, onClose }: { storeId: string; onClose: () => v
       submitLabel={text.assignStaff}
       onSubmit={form.handleSubmit((values) => addStaff.mutate(values, { onSuccess: onClose }))}
       onClose={onClose}
+      hasUnsavedInput={form.formState.isDirty}
       isBusy={addStaff.isPending}
       error={addStaff.error}
     >

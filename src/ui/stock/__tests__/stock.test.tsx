@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { createTestPhone, type TestPhone } from '@/testing/createTestPhone';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
@@ -44,6 +45,26 @@ describe('stock', () => {
     expect(
       await screen.findByRole('switch', { name: RUM_SWITCH, checked: true }),
     ).toBeOnTheScreen();
+  });
+
+  it('hides the keyboard of the search field when a drink opens', async () => {
+    await openStock(createTestPhone(STAFF));
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton(/Old Monk/);
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  it('discards a typed price only after a confirmation', async () => {
+    await openStock(createTestPhone(STAFF));
+    await pressButton(/Old Monk/);
+    await fillField('Price', '900');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(screen.queryByLabelText('Price')).not.toBeOnTheScreen();
   });
 
   it('keeps a colleague’s stock change when only the price was edited', async () => {
