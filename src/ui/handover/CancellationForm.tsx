@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import type { OrderLine, QueuedOrder } from '@/api/schema';
 import { formatRupees } from '@/core/money';
-import { useStoreCancellation } from '@/hooks/useOrderQueue';
+import type { useStoreCancellation } from '@/hooks/useOrderQueue';
 import { commonText } from '@/i18n/common';
 import { handoverText } from '@/i18n/handover';
 import { usePrompts } from '@/providers/PromptsContext';
@@ -80,15 +80,20 @@ function ProductChecklist({ items, value, onChange }: ProductChecklistProps) {
 }
 
 interface CancellationFormProps {
-  storeId: string;
-  order: Pick<QueuedOrder, 'id' | 'items' | 'totalPaise'>;
+  order: Pick<QueuedOrder, 'items' | 'totalPaise'>;
+  /** The sheet owns the request, so that it stays open until the refund is answered. */
+  cancellation: ReturnType<typeof useStoreCancellation>;
   onCancelled: () => void;
   onKeep: () => void;
 }
 
-export function CancellationForm({ storeId, order, onCancelled, onKeep }: CancellationFormProps) {
+export function CancellationForm({
+  order,
+  cancellation,
+  onCancelled,
+  onKeep,
+}: CancellationFormProps) {
   const { showToast } = usePrompts();
-  const cancellation = useStoreCancellation(storeId, order.id);
   const amount = formatRupees(order.totalPaise);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),

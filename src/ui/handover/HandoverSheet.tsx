@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { hasErrorCode, isRefusal } from '@/api/ApiError';
 import { useHandoverConfirmation, type PresentedCode } from '@/hooks/useHandover';
+import { useStoreCancellation } from '@/hooks/useOrderQueue';
 import { commonText } from '@/i18n/common';
 import { handoverText as text } from '@/i18n/handover';
 import { usePrompts } from '@/providers/PromptsContext';
@@ -23,6 +24,7 @@ interface HandoverSheetProps {
 export function HandoverSheet({ storeId, handover, onClose }: HandoverSheetProps) {
   const { showToast } = usePrompts();
   const confirmation = useHandoverConfirmation(storeId);
+  const cancellation = useStoreCancellation(storeId, handover.id);
   const [isCancelling, setIsCancelling] = useState(false);
   const [hasLostResponse, setHasLostResponse] = useState(false);
   const isGift = handover.kind === 'gift';
@@ -75,11 +77,15 @@ export function HandoverSheet({ storeId, handover, onClose }: HandoverSheetProps
   );
 
   return (
-    <Sheet title={title} onClose={onClose} isBusy={confirmation.isPending}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      isBusy={confirmation.isPending || cancellation.isPending}
+    >
       {isCancelling ? (
         <CancellationForm
-          storeId={storeId}
-          order={{ ...handover, totalPaise: handover.amountPaise }}
+          order={{ items: handover.items, totalPaise: handover.amountPaise }}
+          cancellation={cancellation}
           onCancelled={onClose}
           onKeep={() => setIsCancelling(false)}
         />

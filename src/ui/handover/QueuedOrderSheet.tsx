@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 
 import type { QueuedOrder } from '@/api/schema';
-import { useMarkOrderReady } from '@/hooks/useOrderQueue';
+import { useMarkOrderReady, useStoreCancellation } from '@/hooks/useOrderQueue';
 import { formatNearbyTime } from '@/i18n/format';
 import { handoverText as text } from '@/i18n/handover';
 import { usePrompts } from '@/providers/PromptsContext';
@@ -22,6 +22,7 @@ interface QueuedOrderSheetProps {
 export function QueuedOrderSheet({ storeId, order, onClose }: QueuedOrderSheetProps) {
   const { showToast } = usePrompts();
   const markReady = useMarkOrderReady(storeId, order.id);
+  const cancellation = useStoreCancellation(storeId, order.id);
   const [isCancelling, setIsCancelling] = useState(false);
 
   function markOrderReady(): void {
@@ -58,11 +59,15 @@ export function QueuedOrderSheet({ storeId, order, onClose }: QueuedOrderSheetPr
   );
 
   return (
-    <Sheet title={text.order(order.number)} onClose={onClose} isBusy={markReady.isPending}>
+    <Sheet
+      title={text.order(order.number)}
+      onClose={onClose}
+      isBusy={markReady.isPending || cancellation.isPending}
+    >
       {isCancelling ? (
         <CancellationForm
-          storeId={storeId}
           order={order}
+          cancellation={cancellation}
           onCancelled={onClose}
           onKeep={() => setIsCancelling(false)}
         />

@@ -4,6 +4,7 @@ import { createTestPhone, type TestPhone } from '@/testing/createTestPhone';
 import { fillField, pressButton, pressControl } from '@/testing/interactions';
 import { launchSignedIn } from '@/testing/renderApp';
 
+import { createProblemResponse } from '../../../../dev/fake-server/FakeServer';
 import { createId, STAFF, STORE } from '../../../../dev/fake-server/fixtures';
 import { createOrderQueue } from '../../../../dev/fake-server/routes/console';
 
@@ -134,6 +135,25 @@ describe('handover', () => {
     await screen.findByText('Order cancelled. ₹1,480 refunded.');
     const [request] = phone.server.getRequests('post', CANCEL);
     expect(request?.body).toEqual({ reason: 'No valid photo ID', outOfStockProductIds: [] });
+  });
+
+  it('stays open until a cancellation is answered', async () => {
+    const phone = createTestPhone(STAFF);
+    let sendResponse = (_response: Response) => {};
+    phone.server.handle(
+      'post',
+      CANCEL,
+      () => new Promise<Response>((resolve) => (sendResponse = resolve)),
+    );
+    await enterCode(phone, 'B3N9TC');
+    await pressButton('Can’t hand over');
+    await pressControl('checkbox', 'No valid photo ID');
+
+    await pressButton('Cancel and refund ₹1,480');
+
+    await screen.findByRole('button', { name: 'Close', disabled: true });
+    await act(async () => sendResponse(createProblemResponse(409, 'order_collected')));
+    expect(await screen.findByText(/already collected/)).toBeOnTheScreen();
   });
 
   it('recognises its own handover after a lost response', async () => {
