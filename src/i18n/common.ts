@@ -33,6 +33,7 @@ export const commonText = {
   } satisfies Record<Genre, string>,
 
   loadFailed: 'Couldn’t load this',
+  loadMoreFailed: 'Couldn’t load the rest',
   updatedAt: (time: string) => `Couldn’t refresh. Last updated ${time}`,
   pricesAsOf: (time: string) => `Prices as of ${time}`,
   connectivity: { offline: 'You’re offline', unreachable: 'Can’t reach Pegwise. Reconnecting…' },

@@ -2,9 +2,11 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { commonText } from '@/i18n/common';
 import { CardSegment } from '@/ui/components/Card';
 import { GroupLabel } from '@/ui/components/Headings';
 import { Column } from '@/ui/components/Layout';
+import { Notice } from '@/ui/components/Notice';
 import {
   getVisibleData,
   QueryFallback,
@@ -18,6 +20,7 @@ import { useTheme } from '@/ui/theme/useTheme';
 interface PagedQueryState<Data> extends QueryState<Data> {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
+  isFetchNextPageError?: boolean;
   fetchNextPage?: () => Promise<unknown>;
 }
 
@@ -105,6 +108,13 @@ export function QueryList<Data, Item>({ query, getGroup, ...props }: QueryListPr
       ListFooterComponent={
         <Column padding="md">
           {query.isFetchingNextPage && <ActivityIndicator color={colors.primary} />}
+          {query.isFetchNextPageError && !query.isFetchingNextPage && (
+            <Notice
+              title={commonText.loadMoreFailed}
+              actionLabel={commonText.retry}
+              onPress={loadNextPage}
+            />
+          )}
         </Column>
       }
       onEndReached={loadNextPage}

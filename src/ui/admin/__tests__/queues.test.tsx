@@ -10,6 +10,7 @@ import {
   AUDIT_ENTRY,
   STATEMENTS_CSV,
 } from '../../../../dev/fake-server/adminFixtures';
+import { createProblemResponse } from '../../../../dev/fake-server/FakeServer';
 import { ADMIN, createTimestamp } from '../../../../dev/fake-server/fixtures';
 
 const TICKET_URL = `/admin/ticket/${ADMIN_TICKET.id}`;
@@ -160,6 +161,18 @@ describe('feedback and audit log', () => {
 
     expect(await screen.findByText('Bengaluru')).toBeOnTheScreen();
     expect(screen.getByText('12 requests')).toBeOnTheScreen();
+  });
+
+  it('says at the end of a list that its next page failed', async () => {
+    phone.server.handle('get', '/admin/audit-entries', ({ query }) =>
+      query.has('cursor')
+        ? createProblemResponse(500, 'internal_error')
+        : { items: [AUDIT_ENTRY], nextCursor: 'second-page' },
+    );
+
+    await launchSignedIn(phone, '/admin/audit');
+
+    expect(await screen.findByRole('button', { name: /Couldn’t load the rest/ })).toBeOnTheScreen();
   });
 
   it('loads the audit log on retry', async () => {
