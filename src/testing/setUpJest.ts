@@ -16,6 +16,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
+// Its timer would fire outside act whenever a test runs slowly, so placeholders show at once.
+jest.mock('@/hooks/useHasElapsed', () => ({ useHasElapsed: () => true }));
+
 // Jest has no layout, so FlashList is told that it fills a phone and that rows are 80 points high.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureScreen = () => ({ x: 0, y: 0, width: 390, height: 844 });

@@ -42,7 +42,9 @@ export interface ButtonProps {
 export function Button({ variant = 'primary', disabledReason, style, ...props }: ButtonProps) {
   const { colors } = useTheme();
   const isDisabled = props.isDisabled || disabledReason !== undefined;
-  const appearance: Appearance = APPEARANCES[variant];
+  // A disabled text button turns grey and stays opaque, because its label can be a countdown.
+  const isMuted = isDisabled && variant === 'text';
+  const appearance: Appearance = isMuted ? { text: 'textSecondary' } : APPEARANCES[variant];
   return (
     <Column gap="sm" style={style}>
       {disabledReason !== undefined && (
@@ -60,7 +62,7 @@ export function Button({ variant = 'primary', disabledReason, style, ...props }:
           props.isCompact ? styles.compact : styles.regular,
           appearance.background && { backgroundColor: colors[appearance.background] },
           appearance.border && { borderWidth: 1, borderColor: colors[appearance.border] },
-          isDisabled && styles.disabled,
+          isDisabled && !isMuted && styles.disabled,
         ]}
       >
         {props.isBusy && <ActivityIndicator color={colors[appearance.text]} />}

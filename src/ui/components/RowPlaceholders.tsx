@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
 import { View, type DimensionValue } from 'react-native';
 
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { commonText } from '@/i18n/common';
 import { RowCard } from '@/ui/components/Card';
 import { Column, Row } from '@/ui/components/Layout';
@@ -22,12 +22,7 @@ function PlaceholderBlock({ width, height }: { width: DimensionValue; height: nu
 
 /** `leadingSize` is the size of the picture or icon that the real rows start with. */
 export function RowPlaceholders({ leadingSize }: { leadingSize?: number }) {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), PLACEHOLDER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!isVisible) return null;
+  if (!useHasElapsed(PLACEHOLDER_DELAY_MS)) return null;
 
   return (
     <View accessible role="progressbar" aria-label={commonText.loading}>

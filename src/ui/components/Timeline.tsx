@@ -16,6 +16,11 @@ export interface TimelineStep {
   isStopped?: boolean;
 }
 
+/** A narrow column may wrap after the day, but not before "am" or "pm". */
+function formatStepTime(timestamp: string): string {
+  return formatNearbyTime(timestamp).replace(/ (?=[ap]m$)/, '\u00A0');
+}
+
 export function Timeline({ steps }: { steps: TimelineStep[] }) {
   const { colors } = useTheme();
 
@@ -54,7 +59,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
                 align="center"
                 maxFontSizeMultiplier={1.3}
               >
-                {formatNearbyTime(step.at)}
+                {formatStepTime(step.at)}
               </Typography>
             )}
           </Column>
