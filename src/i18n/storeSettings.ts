@@ -28,6 +28,7 @@ export const storeSettingsText = {
     title: 'Payment QR',
     summary: 'Show it or print it',
     label: (storeName: string) => `Payment QR of ${storeName}`,
+    signTitle: 'Pay with Pegwise',
     instruction: 'Open Pegwise and tap Scan & Pay',
     staffHint: 'Each payment appears on your Counter. Check there, not on the customer’s phone.',
     share: 'Share for printing',

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
-import QRCodeSvg, { type QRCodeProps } from 'react-native-qrcode-svg';
+import QRCodeSvg from 'react-native-qrcode-svg';
 
 import { RADIUS } from '@/ui/theme/tokens';
 
-interface QrCodeProps extends Pick<QRCodeProps, 'getRef'> {
+interface QrCodeProps {
   value: string;
   size: number;
   label: string;

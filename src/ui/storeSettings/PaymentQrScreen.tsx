@@ -9,18 +9,14 @@ import { storeSettingsText } from '@/i18n/storeSettings';
 import { useConsoleStoreId } from '@/providers/ConsoleStoreContext';
 import { useAdapters } from '@/providers/ServicesProvider';
 import { Button } from '@/ui/components/Button';
-import { GradientSurface } from '@/ui/components/GradientSurface';
-import { Column } from '@/ui/components/Layout';
 import { ErrorNotice, Notice } from '@/ui/components/Notice';
-import { QrCode } from '@/ui/components/QrCode';
 import { QueryView } from '@/ui/components/QueryView';
 import { Screen, ScrollContent } from '@/ui/components/Screen';
-import { Typography } from '@/ui/components/Typography';
+import { PaymentSign } from '@/ui/storeSettings/PaymentSign';
 import { SPACING } from '@/ui/theme/tokens';
 
 const text = storeSettingsText.qr;
-const MAX_QR_SIZE = 420;
-const HORIZONTAL_INSET = 4 * SPACING.lg;
+const MAX_SIGN_WIDTH = 480;
 
 async function renderPng(svg: Svg): Promise<Uint8Array<ArrayBuffer>> {
   const base64 = await new Promise<string>((resolve) => svg.toDataURL(resolve));
@@ -30,8 +26,8 @@ async function renderPng(svg: Svg): Promise<Uint8Array<ArrayBuffer>> {
 export function PaymentQrScreen() {
   const { files } = useAdapters();
   const qr = usePaymentQr(useConsoleStoreId());
-  const size = Math.min(useWindowDimensions().width - HORIZONTAL_INSET, MAX_QR_SIZE);
-  const [qrSvg, setQrSvg] = useState<Svg | null>(null);
+  const signWidth = Math.min(useWindowDimensions().width - 2 * SPACING.lg, MAX_SIGN_WIDTH);
+  const [signSvg, setSignSvg] = useState<Svg | null>(null);
   const sharing = useMutation({
     mutationFn: async (svg: Svg) =>
       files.shareFile({
@@ -41,14 +37,14 @@ export function PaymentQrScreen() {
       }),
   });
 
-  const footer = qrSvg && (
+  const footer = signSvg && (
     <>
       <ErrorNotice error={sharing.error} />
       <Button
         label={text.share}
         icon={Share2}
         isBusy={sharing.isPending}
-        onPress={() => sharing.mutate(qrSvg)}
+        onPress={() => sharing.mutate(signSvg)}
       />
     </>
   );
@@ -59,27 +55,12 @@ export function PaymentQrScreen() {
         <QueryView query={qr}>
           {({ qrText, store }) => (
             <>
-              <GradientSurface gradient="brand">
-                <Column gap="lg" align="center">
-                  <Column gap="xs">
-                    <Typography variant="title" color="onFeature" align="center">
-                      {store.name}
-                    </Typography>
-                    <Typography variant="detail" color="onFeatureSecondary" align="center">
-                      {store.address}
-                    </Typography>
-                  </Column>
-                  <QrCode
-                    value={qrText}
-                    size={size}
-                    label={text.label(store.name)}
-                    getRef={setQrSvg}
-                  />
-                  <Typography variant="label" color="onFeature" align="center">
-                    {text.instruction}
-                  </Typography>
-                </Column>
-              </GradientSurface>
+              <PaymentSign
+                storeName={store.name}
+                qrText={qrText}
+                width={signWidth}
+                svgRef={setSignSvg}
+              />
               <Notice tone="neutral" title={text.staffHint} />
             </>
           )}

@@ -24,6 +24,14 @@ describe('settings', () => {
     expect(screen.queryByText('Payment QR')).toBeNull();
   });
 
+  it('draws the store’s name inside the picture that is shared', async () => {
+    await openConsole(createTestPhone(STAFF), 'payment-qr');
+
+    const sign = await screen.findByRole('img', { name: `Payment QR of ${STORE.name}` });
+
+    expect(sign.findAllByProps({ content: STORE.name })).not.toEqual([]);
+  });
+
   it('refuses a week without an open day', async () => {
     const phone = createTestPhone(STAFF);
     const hours = STORE_SETTINGS.hours.slice(0, 1);
