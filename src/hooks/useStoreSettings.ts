@@ -29,7 +29,7 @@ export function useScheduleChanges(storeId: string) {
   const queryClient = useQueryClient();
   const params = { path: { storeId } };
 
-  function storeSettings(settings: StoreSettings): void {
+  function cacheSettings(settings: StoreSettings): void {
     queryClient.setQueryData(['handover', storeId, 'settings'], settings);
     void queryClient.invalidateQueries({ queryKey: ['handover', storeId] });
   }
@@ -38,15 +38,15 @@ export function useScheduleChanges(storeId: string) {
     saveHours: useMutation({
       mutationFn: (hours: WeeklyInterval[]) =>
         api('put', '/stores/{storeId}/hours', { params, body: { hours } }),
-      onSuccess: ({ settings }) => storeSettings(settings),
+      onSuccess: ({ settings }) => cacheSettings(settings),
     }),
     pauseStore: useMutation({
       mutationFn: (body: PauseRequest) => api('put', '/stores/{storeId}/pause', { params, body }),
-      onSuccess: ({ settings }) => storeSettings(settings),
+      onSuccess: ({ settings }) => cacheSettings(settings),
     }),
     resumeStore: useMutation({
       mutationFn: () => api('delete', '/stores/{storeId}/pause', { params }),
-      onSuccess: storeSettings,
+      onSuccess: cacheSettings,
     }),
   };
 }

@@ -1,4 +1,5 @@
 import type { TicketStatus } from '@/api/schema';
+import { formatCount } from '@/i18n/format';
 
 export const supportText = {
   title: 'Support',
@@ -47,6 +48,7 @@ export const supportText = {
   photos: {
     label: (count: number, maxCount: number) =>
       count === 0 ? `Photos (optional, up to ${maxCount})` : `Photos (${count} of ${maxCount})`,
+    count: (count: number) => formatCount(count, 'photo'),
     camera: 'Camera',
     takePhoto: 'Take a photo with the camera',
     gallery: 'Gallery',

@@ -13,7 +13,7 @@ import { WEEKDAYS } from '@/core/schedule';
 import type { FakeServer } from '../FakeServer';
 import { BEER, createId, createPage, createTimestamp, RUM, STORE } from '../fixtures';
 
-export const QUEUED_ORDER: QueuedOrder = {
+const QUEUED_ORDER: QueuedOrder = {
   id: createId(701),
   number: 1042,
   status: 'Paid',
@@ -27,7 +27,7 @@ export const QUEUED_ORDER: QueuedOrder = {
   expiresAt: createTimestamp(47.8),
 };
 
-export const ORDER_HANDOVER: Handover = {
+const ORDER_HANDOVER: Handover = {
   kind: 'order',
   id: QUEUED_ORDER.id,
   orderNumber: QUEUED_ORDER.number,
@@ -45,7 +45,7 @@ export const GIFT_HANDOVER: Handover = {
   minAge: 21,
 };
 
-export const STORE_PAYMENT: StorePaymentView = {
+const STORE_PAYMENT: StorePaymentView = {
   id: createId(703),
   reference: '4F2K',
   amountPaise: 32_000,

@@ -11,6 +11,7 @@ import { consoleText } from '@/i18n/console';
 import { earningsText as text } from '@/i18n/earnings';
 import { formatDay } from '@/i18n/format';
 import { useConsoleStoreId } from '@/providers/ConsoleStoreContext';
+import { AmountCard } from '@/ui/components/AmountCard';
 import { Badge } from '@/ui/components/Badge';
 import { RowCard } from '@/ui/components/Card';
 import { ConsoleTitle } from '@/ui/components/ConsoleTitle';
@@ -22,7 +23,6 @@ import { QueryList } from '@/ui/components/QueryList';
 import { Screen } from '@/ui/components/Screen';
 import type { Tone } from '@/ui/components/tones';
 import { Typography } from '@/ui/components/Typography';
-import { EarningsCard } from '@/ui/earnings/EarningsCard';
 
 const STATUS_TONES: Record<StatementStatus, Tone> = {
   open: 'neutral',
@@ -55,7 +55,7 @@ export function EarningsScreen() {
     <>
       <ConsoleTitle title={consoleText.tabs.earnings} />
       {totals && (
-        <EarningsCard
+        <AmountCard
           label={text.earnedToday}
           amountPaise={totals.todayPaise}
           detail={

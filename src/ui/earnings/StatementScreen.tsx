@@ -11,13 +11,13 @@ import { useStoreStatement } from '@/hooks/useStoreStatements';
 import { earningsText as text } from '@/i18n/earnings';
 import { formatDate, formatLongDate, formatTime, joinDetails } from '@/i18n/format';
 import { useConsoleStoreId } from '@/providers/ConsoleStoreContext';
+import { AmountCard } from '@/ui/components/AmountCard';
 import { IconCircle, type IconComponent } from '@/ui/components/Icon';
 import { ListRow } from '@/ui/components/ListRow';
 import { MessageView } from '@/ui/components/MessageView';
 import { QueryList } from '@/ui/components/QueryList';
 import { Screen } from '@/ui/components/Screen';
 import { Typography } from '@/ui/components/Typography';
-import { EarningsCard } from '@/ui/earnings/EarningsCard';
 
 const SOURCE_ICONS: Record<EarningSource, IconComponent> = {
   order: ReceiptText,
@@ -60,7 +60,7 @@ export function StatementScreen({ statementId }: { statementId: string }) {
         renderRow={(earning) => <EarningRow earning={earning} />}
         header={
           statement && (
-            <EarningsCard
+            <AmountCard
               label={formatLongDate(statement.day)}
               amountPaise={statement.totalPaise}
               detail={describePayout(statement)}

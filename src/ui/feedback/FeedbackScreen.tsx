@@ -15,13 +15,14 @@ import { Button } from '@/ui/components/Button';
 import { Icon } from '@/ui/components/Icon';
 import { Column } from '@/ui/components/Layout';
 import { MessageView } from '@/ui/components/MessageView';
-import { ErrorNotice, Notice } from '@/ui/components/Notice';
+import { Notice } from '@/ui/components/Notice';
 import { Screen, ScrollContent } from '@/ui/components/Screen';
 import { navigateBack } from '@/ui/components/ScreenHeader';
 import { Typography } from '@/ui/components/Typography';
 import { RatingField } from '@/ui/feedback/RatingField';
 import { createOptionalTextSchema } from '@/ui/forms/fieldSchemas';
 import { FormField } from '@/ui/forms/FormField';
+import { FormScreen } from '@/ui/forms/FormScreen';
 
 const MAX_COMMENT_LENGTH = 2000;
 const MAX_CITY_LENGTH = 80;
@@ -71,59 +72,55 @@ export function FeedbackScreen({ topic }: { topic: keyof typeof TOPIC_SCHEMAS })
   }
 
   return (
-    <Screen
+    <FormScreen
       title={text.title}
-      footer={
-        <>
-          <ErrorNotice error={feedback.error} />
-          <Button label={topicText.send} isBusy={feedback.isPending} onPress={sendFeedback} />
-        </>
-      }
+      submitLabel={topicText.send}
+      onSubmit={sendFeedback}
+      isBusy={feedback.isPending}
+      error={feedback.error}
     >
-      <ScrollContent>
-        <Column gap="xs">
-          <Typography variant="title">{topicText.heading}</Typography>
-          <Typography color="textSecondary">{topicText.message}</Typography>
-        </Column>
-        {topic === 'city' ? (
-          <FormField
-            control={control}
-            name="requestedCity"
-            label={text.city}
-            leading={<Icon icon={MapPin} size={18} color="textSecondary" />}
-            autoCapitalize="words"
-            textContentType="addressCity"
-          />
-        ) : (
-          <Controller
-            control={control}
-            name="rating"
-            render={({ field, fieldState }) => (
-              <RatingField
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-        )}
+      <Column gap="xs">
+        <Typography variant="title">{topicText.heading}</Typography>
+        <Typography color="textSecondary">{topicText.message}</Typography>
+      </Column>
+      {topic === 'city' ? (
         <FormField
           control={control}
-          name="text"
-          label={topicText.commentLabel}
-          placeholder={topicText.commentPlaceholder}
-          multiline
+          name="requestedCity"
+          label={text.city}
+          leading={<Icon icon={MapPin} size={18} color="textSecondary" />}
+          autoCapitalize="words"
+          textContentType="addressCity"
         />
-        {topic === 'app' && isSignedIn && (
-          <Notice
-            tone="neutral"
-            icon={LifeBuoy}
-            title={text.supportTitle}
-            message={text.supportMessage}
-            onPress={() => router.push('/support/new')}
-          />
-        )}
-      </ScrollContent>
-    </Screen>
+      ) : (
+        <Controller
+          control={control}
+          name="rating"
+          render={({ field, fieldState }) => (
+            <RatingField
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      )}
+      <FormField
+        control={control}
+        name="text"
+        label={topicText.commentLabel}
+        placeholder={topicText.commentPlaceholder}
+        multiline
+      />
+      {topic === 'app' && isSignedIn && (
+        <Notice
+          tone="neutral"
+          icon={LifeBuoy}
+          title={text.supportTitle}
+          message={text.supportMessage}
+          onPress={() => router.push('/support/new')}
+        />
+      )}
+    </FormScreen>
   );
 }

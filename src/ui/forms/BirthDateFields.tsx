@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { parseBirthDate } from '@/core/age';
 import { onboardingText } from '@/i18n/onboarding';
 import { Column, Row } from '@/ui/components/Layout';
-import { Typography } from '@/ui/components/Typography';
+import { FieldError } from '@/ui/forms/FieldError';
 import { FormField } from '@/ui/forms/FormField';
 
 const text = onboardingText.birthDate;
@@ -54,11 +54,7 @@ export function BirthDateFields({ form }: { form: BirthDateForm }) {
           </Column>
         ))}
       </Row>
-      {error && (
-        <Typography variant="detail" color="error" role="alert">
-          {error}
-        </Typography>
-      )}
+      <FieldError message={error} />
     </Column>
   );
 }

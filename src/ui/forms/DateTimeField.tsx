@@ -8,6 +8,7 @@ import { scheduleText as text } from '@/i18n/schedule';
 import { Column, Row } from '@/ui/components/Layout';
 import { Typography } from '@/ui/components/Typography';
 import { CalendarSheet } from '@/ui/forms/CalendarSheet';
+import { FieldError } from '@/ui/forms/FieldError';
 import { PickerButton } from '@/ui/forms/PickerButton';
 import { TimeField } from '@/ui/forms/TimeField';
 
@@ -51,11 +52,7 @@ export function DateTimeField({
           onChange={(newTime) => onChange(createIndiaTimestamp(date, newTime))}
         />
       </Row>
-      {error ? (
-        <Typography variant="detail" color="error" aria-live="polite">
-          {error}
-        </Typography>
-      ) : null}
+      <FieldError message={error} />
       {isCalendarOpen && (
         <CalendarSheet
           value={date}

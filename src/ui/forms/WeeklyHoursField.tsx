@@ -13,8 +13,8 @@ import { RowCard } from '@/ui/components/Card';
 import { Column } from '@/ui/components/Layout';
 import { ListRow } from '@/ui/components/ListRow';
 import { Toggle } from '@/ui/components/SwitchRow';
-import { Typography } from '@/ui/components/Typography';
 import { DailyHoursSheet, DEFAULT_PERIOD } from '@/ui/forms/DailyHoursSheet';
+import { FieldError } from '@/ui/forms/FieldError';
 
 export const weeklyHoursSchema = z
   .array(z.object({ day: z.number(), opens: z.string(), closes: z.string() }))
@@ -54,11 +54,7 @@ export function WeeklyHoursField({ value, onChange, error }: WeeklyHoursFieldPro
 
   return (
     <Column gap="xs">
-      {error ? (
-        <Typography variant="detail" color="error" aria-live="polite">
-          {error}
-        </Typography>
-      ) : null}
+      <FieldError message={error} />
       <RowCard>{WEEKDAYS.map(renderDay)}</RowCard>
       {editedDay !== null && (
         <DailyHoursSheet

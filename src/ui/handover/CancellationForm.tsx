@@ -12,20 +12,21 @@ import { handoverText } from '@/i18n/handover';
 import { usePrompts } from '@/providers/PromptsContext';
 import { Button } from '@/ui/components/Button';
 import { RowCard } from '@/ui/components/Card';
-import { Chip } from '@/ui/components/Chip';
 import { GroupLabel } from '@/ui/components/Headings';
 import { Icon } from '@/ui/components/Icon';
-import { Column, Row } from '@/ui/components/Layout';
-import { ErrorNotice, Notice } from '@/ui/components/Notice';
+import { Column } from '@/ui/components/Layout';
+import { ErrorNotice } from '@/ui/components/Notice';
 import { PressableSurface } from '@/ui/components/PressableSurface';
 import { ProductRow } from '@/ui/components/ProductRow';
 import { Typography } from '@/ui/components/Typography';
+import { ChipGroup } from '@/ui/forms/ChipGroup';
+import { FieldError } from '@/ui/forms/FieldError';
 import { createOptionalTextSchema } from '@/ui/forms/fieldSchemas';
 import { FormField } from '@/ui/forms/FormField';
-import { SPACING } from '@/ui/theme/tokens';
 
 const text = handoverText.cancellation;
 const REASONS = ['outOfStock', 'noId', 'closing', 'other'] as const;
+const REASON_OPTIONS = REASONS.map((value) => ({ value, label: text.reasons[value] }));
 
 const schema = z
   .object({
@@ -104,7 +105,6 @@ export function CancellationForm({
   });
   const reasonField = useController({ control, name: 'reason' }).field;
   const productIdsField = useController({ control, name: 'productIds' }).field;
-  const choiceError = formState.errors.reason ?? formState.errors.productIds;
 
   const submitCancellation = handleSubmit(({ reason, otherReason, productIds }) =>
     cancellation.mutate(
@@ -124,19 +124,13 @@ export function CancellationForm({
   return (
     <>
       <Typography color="textSecondary">{text.explanation(amount)}</Typography>
-      <Column>
-        <GroupLabel>{text.reasonLabel}</GroupLabel>
-        <Row wrap style={{ columnGap: SPACING.sm }}>
-          {REASONS.map((reason) => (
-            <Chip
-              key={reason}
-              label={text.reasons[reason]}
-              isSelected={reason === reasonField.value}
-              onPress={() => reasonField.onChange(reason)}
-            />
-          ))}
-        </Row>
-      </Column>
+      <ChipGroup
+        label={text.reasonLabel}
+        options={REASON_OPTIONS}
+        value={reasonField.value}
+        onChange={reasonField.onChange}
+        error={formState.errors.reason?.message}
+      />
       {reasonField.value === 'outOfStock' && (
         <Column gap="sm">
           <GroupLabel>{text.outOfStockLabel}</GroupLabel>
@@ -145,12 +139,12 @@ export function CancellationForm({
             value={productIdsField.value}
             onChange={productIdsField.onChange}
           />
+          <FieldError message={formState.errors.productIds?.message} />
         </Column>
       )}
       {reasonField.value === 'other' && (
         <FormField control={control} name="otherReason" label={text.otherReasonLabel} autoFocus />
       )}
-      {choiceError?.message ? <Notice tone="error" title={choiceError.message} /> : null}
       <ErrorNotice error={cancellation.error} />
       <Column gap="xs">
         <Button

@@ -4,16 +4,16 @@ import { z } from 'zod';
 
 import type { StoreSettings } from '@/api/schema';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { useScheduleChanges } from '@/hooks/useStoreSettings';
+import { useScheduleChanges, useStoreSettings } from '@/hooks/useStoreSettings';
 import { storeSettingsText } from '@/i18n/storeSettings';
+import { useConsoleStoreId } from '@/providers/ConsoleStoreContext';
 import { usePrompts } from '@/providers/PromptsContext';
-import { Button } from '@/ui/components/Button';
-import { ErrorNotice, Notice } from '@/ui/components/Notice';
-import { Screen, ScrollContent } from '@/ui/components/Screen';
+import { Notice } from '@/ui/components/Notice';
 import { navigateBack } from '@/ui/components/ScreenHeader';
+import { ScreenLoader } from '@/ui/components/ScreenLoader';
 import { Typography } from '@/ui/components/Typography';
+import { FormScreen } from '@/ui/forms/FormScreen';
 import { WeeklyHoursField, weeklyHoursSchema } from '@/ui/forms/WeeklyHoursField';
-import { SettingsLoader } from '@/ui/storeSettings/SettingsLoader';
 
 const text = storeSettingsText.hours;
 const schema = z.object({ hours: weeklyHoursSchema });
@@ -26,44 +26,44 @@ function HoursForm({ settings }: { settings: StoreSettings }) {
     defaultValues: { hours: settings.hours },
   });
   const { field, fieldState } = useController({ control, name: 'hours' });
-  const allowLeaving = useDiscardConfirmation(formState.isDirty);
+  const markSaved = useDiscardConfirmation(formState.isDirty);
 
   const submitHours = handleSubmit(async ({ hours }) => {
     if (settings.openOrderCount > 0 && !(await confirmAction(text.confirmation))) return;
     saveHours.mutate(hours, {
       onSuccess({ cancelledOrderCount }) {
         showToast(text.saved(cancelledOrderCount));
-        allowLeaving();
+        markSaved();
         navigateBack();
       },
     });
   });
 
   return (
-    <Screen
+    <FormScreen
       title={text.title}
-      footer={
-        <>
-          <ErrorNotice error={saveHours.error} />
-          <Button label={text.save} isBusy={saveHours.isPending} onPress={submitHours} />
-        </>
-      }
+      submitLabel={text.save}
+      onSubmit={submitHours}
+      isBusy={saveHours.isPending}
+      error={saveHours.error}
     >
-      <ScrollContent>
-        <Typography color="textSecondary">{text.hint}</Typography>
-        {settings.openOrderCount > 0 && (
-          <Notice {...storeSettingsText.refundWarning(settings.openOrderCount)} />
-        )}
-        <WeeklyHoursField
-          value={field.value}
-          onChange={field.onChange}
-          error={fieldState.error?.message}
-        />
-      </ScrollContent>
-    </Screen>
+      <Typography color="textSecondary">{text.hint}</Typography>
+      {settings.openOrderCount > 0 && (
+        <Notice {...storeSettingsText.refundWarning(settings.openOrderCount)} />
+      )}
+      <WeeklyHoursField
+        value={field.value}
+        onChange={field.onChange}
+        error={fieldState.error?.message}
+      />
+    </FormScreen>
   );
 }
 
 export function HoursScreen() {
-  return <SettingsLoader title={text.title} form={HoursForm} />;
+  return (
+    <ScreenLoader title={text.title} query={useStoreSettings(useConsoleStoreId())}>
+      {(settings) => <HoursForm settings={settings} />}
+    </ScreenLoader>
+  );
 }

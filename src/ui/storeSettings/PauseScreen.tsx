@@ -6,20 +6,21 @@ import { z } from 'zod';
 import type { StoreSettings } from '@/api/schema';
 import { computePauseEnd, findPauseEndProblem, MAX_PAUSE_DAY_COUNT } from '@/core/pause';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
-import { useScheduleChanges } from '@/hooks/useStoreSettings';
+import { useScheduleChanges, useStoreSettings } from '@/hooks/useStoreSettings';
 import { formatNearbyTime } from '@/i18n/format';
 import { storeSettingsText } from '@/i18n/storeSettings';
+import { useConsoleStoreId } from '@/providers/ConsoleStoreContext';
 import { usePrompts } from '@/providers/PromptsContext';
 import { Button } from '@/ui/components/Button';
 import { Chip, ChipScroller } from '@/ui/components/Chip';
 import { ErrorNotice, Notice } from '@/ui/components/Notice';
 import { Screen, ScrollContent } from '@/ui/components/Screen';
 import { navigateBack } from '@/ui/components/ScreenHeader';
+import { ScreenLoader } from '@/ui/components/ScreenLoader';
 import { Typography } from '@/ui/components/Typography';
 import { DateTimeField } from '@/ui/forms/DateTimeField';
 import { createRequiredTextSchema } from '@/ui/forms/fieldSchemas';
 import { FormField } from '@/ui/forms/FormField';
-import { SettingsLoader } from '@/ui/storeSettings/SettingsLoader';
 
 const text = storeSettingsText.pause;
 const PRESET_HOUR_COUNTS = [1, 3, 24, 72];
@@ -45,11 +46,11 @@ function PauseForm({ settings }: { settings: StoreSettings }) {
     },
   });
   const { field: endField, fieldState: endState } = useController({ control, name: 'endsAt' });
-  const allowLeaving = useDiscardConfirmation(formState.isDirty);
+  const markSaved = useDiscardConfirmation(formState.isDirty);
 
   function leaveWithMessage(message: string): void {
     showToast(message);
-    allowLeaving();
+    markSaved();
     navigateBack();
   }
 
@@ -120,5 +121,9 @@ function PauseForm({ settings }: { settings: StoreSettings }) {
 }
 
 export function PauseScreen() {
-  return <SettingsLoader title={text.title} form={PauseForm} />;
+  return (
+    <ScreenLoader title={text.title} query={useStoreSettings(useConsoleStoreId())}>
+      {(settings) => <PauseForm settings={settings} />}
+    </ScreenLoader>
+  );
 }

@@ -10,11 +10,10 @@ import { useCreateTicket, type TicketDraft } from '@/hooks/useTickets';
 import { supportText as text } from '@/i18n/support';
 import { usePrompts } from '@/providers/PromptsContext';
 import type { LocalFile } from '@/services/adapters';
-import { Button } from '@/ui/components/Button';
-import { ErrorNotice, Notice } from '@/ui/components/Notice';
-import { Screen, ScrollContent } from '@/ui/components/Screen';
+import { Notice } from '@/ui/components/Notice';
 import { createOptionalTextSchema } from '@/ui/forms/fieldSchemas';
 import { FormField } from '@/ui/forms/FormField';
+import { FormScreen } from '@/ui/forms/FormScreen';
 import { LinkedOrderField } from '@/ui/support/LinkedOrderField';
 import { PhotosField } from '@/ui/support/PhotosField';
 
@@ -59,57 +58,53 @@ export function NewTicketScreen({ kind, initialOrderId }: NewTicketScreenProps) 
   );
 
   return (
-    <Screen
+    <FormScreen
       title={isOvercharge ? text.overcharge.title : text.newRequest}
-      footer={
-        <>
-          <ErrorNotice error={createTicket.error} />
-          <Button label={text.form.send} isBusy={createTicket.isPending} onPress={sendTicket} />
-        </>
-      }
+      submitLabel={text.form.send}
+      onSubmit={sendTicket}
+      isBusy={createTicket.isPending}
+      error={createTicket.error}
     >
-      <ScrollContent>
-        {isOvercharge && (
-          <Notice
-            tone="success"
-            icon={ShieldCheck}
-            title={text.overcharge.guaranteeTitle}
-            message={text.overcharge.guaranteeMessage}
+      {isOvercharge && (
+        <Notice
+          tone="success"
+          icon={ShieldCheck}
+          title={text.overcharge.guaranteeTitle}
+          message={text.overcharge.guaranteeMessage}
+        />
+      )}
+      <FormField
+        control={control}
+        name="subject"
+        label={text.form.subject}
+        placeholder={text.form.subjectPlaceholder}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('text')}
+      />
+      <FormField
+        control={control}
+        name="text"
+        label={text.form.text}
+        hint={isOvercharge ? text.overcharge.textHint : undefined}
+        multiline
+      />
+      <Controller
+        control={control}
+        name="orderId"
+        render={({ field }) => (
+          <LinkedOrderField
+            orderId={field.value}
+            onChange={field.onChange}
+            isRequired={isOvercharge}
           />
         )}
-        <FormField
-          control={control}
-          name="subject"
-          label={text.form.subject}
-          placeholder={text.form.subjectPlaceholder}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('text')}
-        />
-        <FormField
-          control={control}
-          name="text"
-          label={text.form.text}
-          hint={isOvercharge ? text.overcharge.textHint : undefined}
-          multiline
-        />
-        <Controller
-          control={control}
-          name="orderId"
-          render={({ field }) => (
-            <LinkedOrderField
-              orderId={field.value}
-              onChange={field.onChange}
-              isRequired={isOvercharge}
-            />
-          )}
-        />
-        <Controller
-          control={control}
-          name="photos"
-          render={({ field }) => <PhotosField photos={field.value} onChange={field.onChange} />}
-        />
-      </ScrollContent>
-    </Screen>
+      />
+      <Controller
+        control={control}
+        name="photos"
+        render={({ field }) => <PhotosField photos={field.value} onChange={field.onChange} />}
+      />
+    </FormScreen>
   );
 }

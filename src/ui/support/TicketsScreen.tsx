@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { TicketView } from '@/api/schema';
 import { flattenPages } from '@/hooks/pagination';
 import { useTickets } from '@/hooks/useTickets';
-import { formatCount, formatElapsedTime, joinDetails } from '@/i18n/format';
+import { formatElapsedTime, joinDetails } from '@/i18n/format';
 import { supportText as text } from '@/i18n/support';
 import { Button } from '@/ui/components/Button';
 import { Column, Row } from '@/ui/components/Layout';
@@ -40,7 +40,7 @@ function TicketRow({ ticket }: { ticket: TicketView }) {
           <TicketStatusBadge status={ticket.status} />
           <Typography variant="caption" color="textSecondary">
             {joinDetails(
-              photoCount > 0 && formatCount(photoCount, 'photo'),
+              photoCount > 0 && text.photos.count(photoCount),
               formatElapsedTime(ticket.updatedAt),
             )}
           </Typography>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { AdminAreaView } from '@/api/schema';
 import { useAdminAreas } from '@/hooks/admin/useAdminAreas';
-import { ScreenLoader } from '@/ui/admin/shared/FormScreen';
+import { ScreenLoader } from '@/ui/components/ScreenLoader';
 import { NotFoundScreen } from '@/ui/shell/NotFoundScreen';
 
 interface AreaLoaderProps {

@@ -13,7 +13,6 @@ import { commonText } from '@/i18n/common';
 import { usePrompts } from '@/providers/PromptsContext';
 import { AreaLoader } from '@/ui/admin/areas/AreaLoader';
 import { DetailHeading } from '@/ui/admin/shared/DetailHeading';
-import { FormScreen } from '@/ui/admin/shared/FormScreen';
 import { Button } from '@/ui/components/Button';
 import { RowCard } from '@/ui/components/Card';
 import { ListRow } from '@/ui/components/ListRow';
@@ -24,6 +23,7 @@ import { navigateBack } from '@/ui/components/ScreenHeader';
 import { DateTimeField } from '@/ui/forms/DateTimeField';
 import { createRequiredTextSchema } from '@/ui/forms/fieldSchemas';
 import { FormField } from '@/ui/forms/FormField';
+import { FormScreen } from '@/ui/forms/FormScreen';
 
 const closureSchema = z
   .object({ reason: createRequiredTextSchema(80), startsAt: z.string(), endsAt: z.string() })

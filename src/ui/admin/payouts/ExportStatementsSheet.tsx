@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useExportStatements, type StatementExport } from '@/hooks/admin/useAdminStatements';
 import { payoutText as text } from '@/i18n/admin/payouts';
-import { ChipGroup } from '@/ui/admin/shared/ChipGroup';
 import { FormSheet } from '@/ui/admin/shared/FormSheet';
+import { ChipGroup } from '@/ui/forms/ChipGroup';
 
 const STATUS_OPTIONS = [
   { value: 'unpaid', label: text.statuses.unpaid },

@@ -8,11 +8,12 @@ import { useSaveWalletCaps, useWalletCaps } from '@/hooks/admin/useWalletCaps';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { walletCapText as text } from '@/i18n/admin/payouts';
 import { usePrompts } from '@/providers/PromptsContext';
-import { FormScreen, ScreenLoader } from '@/ui/admin/shared/FormScreen';
 import { Notice } from '@/ui/components/Notice';
 import { navigateBack } from '@/ui/components/ScreenHeader';
+import { ScreenLoader } from '@/ui/components/ScreenLoader';
 import { createAmountSchema } from '@/ui/forms/fieldSchemas';
 import { AmountField } from '@/ui/forms/FormField';
+import { FormScreen } from '@/ui/forms/FormScreen';
 
 const MAX_CAP_PAISE = 1_000_000_000;
 

@@ -9,15 +9,16 @@ import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { adminProductText as text } from '@/i18n/admin/products';
 import { commonText } from '@/i18n/common';
 import { usePrompts } from '@/providers/PromptsContext';
-import { ChipGroup } from '@/ui/admin/shared/ChipGroup';
-import { FormScreen, ScreenLoader } from '@/ui/admin/shared/FormScreen';
 import { createIntegerSchema } from '@/ui/admin/shared/integerSchema';
 import { ProductTile } from '@/ui/components/Bottle';
 import { Column } from '@/ui/components/Layout';
 import { Notice } from '@/ui/components/Notice';
 import { navigateBack } from '@/ui/components/ScreenHeader';
+import { ScreenLoader } from '@/ui/components/ScreenLoader';
+import { ChipGroup } from '@/ui/forms/ChipGroup';
 import { createRequiredTextSchema } from '@/ui/forms/fieldSchemas';
 import { FormField } from '@/ui/forms/FormField';
+import { FormScreen } from '@/ui/forms/FormScreen';
 
 const GENRE_OPTIONS = GENRES.map((value) => ({ value, label: commonText.genres[value] }));
 

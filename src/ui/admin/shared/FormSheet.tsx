@@ -1,7 +1,7 @@
-import type { FormContainerProps } from '@/ui/admin/shared/FormScreen';
 import { Button } from '@/ui/components/Button';
 import { ErrorNotice } from '@/ui/components/Notice';
 import { Sheet } from '@/ui/components/Sheet';
+import type { FormContainerProps } from '@/ui/forms/FormScreen';
 
 interface FormSheetProps extends FormContainerProps {
   onClose: () => void;

@@ -12,16 +12,17 @@ import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { adminStoreText as text } from '@/i18n/admin/stores';
 import { getErrorText } from '@/i18n/errors';
 import { usePrompts } from '@/providers/PromptsContext';
-import { ChipGroup } from '@/ui/admin/shared/ChipGroup';
-import { FormScreen, ScreenLoader } from '@/ui/admin/shared/FormScreen';
 import { PinPreview } from '@/ui/admin/stores/PinPreview';
 import { createStoreFormValues, storeSchema } from '@/ui/admin/stores/storeSchema';
 import { RowCard } from '@/ui/components/Card';
 import { SectionHeading } from '@/ui/components/Headings';
 import { Notice } from '@/ui/components/Notice';
 import { navigateBack } from '@/ui/components/ScreenHeader';
+import { ScreenLoader } from '@/ui/components/ScreenLoader';
 import { SwitchRow } from '@/ui/components/SwitchRow';
+import { ChipGroup } from '@/ui/forms/ChipGroup';
 import { FormField } from '@/ui/forms/FormField';
+import { FormScreen } from '@/ui/forms/FormScreen';
 import { WeeklyHoursField } from '@/ui/forms/WeeklyHoursField';
 
 function getRefusedField(error: unknown) {

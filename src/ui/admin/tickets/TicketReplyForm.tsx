@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { MAX_MESSAGE_LENGTH } from '@/core/tickets';
 import { useAnswerTicket, useCloseTicket } from '@/hooks/admin/useAdminTickets';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { adminTicketText as text } from '@/i18n/admin/tickets';
@@ -12,7 +13,7 @@ import { ErrorNotice } from '@/ui/components/Notice';
 import { createRequiredTextSchema } from '@/ui/forms/fieldSchemas';
 import { FormField } from '@/ui/forms/FormField';
 
-const replySchema = z.object({ text: createRequiredTextSchema(4000) });
+const replySchema = z.object({ text: createRequiredTextSchema(MAX_MESSAGE_LENGTH) });
 
 export function TicketReplyForm({ ticketId }: { ticketId: string }) {
   const { confirmAction } = usePrompts();

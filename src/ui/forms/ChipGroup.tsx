@@ -1,7 +1,7 @@
 import { Chip } from '@/ui/components/Chip';
 import { GroupLabel } from '@/ui/components/Headings';
 import { Column, Row } from '@/ui/components/Layout';
-import { Typography } from '@/ui/components/Typography';
+import { FieldError } from '@/ui/forms/FieldError';
 import { SPACING } from '@/ui/theme/tokens';
 
 interface ChipGroupProps<Value> {
@@ -33,11 +33,7 @@ export function ChipGroup<Value>({
           />
         ))}
       </Row>
-      {error ? (
-        <Typography variant="detail" color="error" role="alert">
-          {error}
-        </Typography>
-      ) : null}
+      <FieldError message={error} />
     </Column>
   );
 }

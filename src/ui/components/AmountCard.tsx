@@ -14,7 +14,13 @@ export function AmountCard({ label, amountPaise, detail }: AmountCardProps) {
       <Typography variant="detail" color="onFeatureSecondary">
         {label}
       </Typography>
-      <Typography variant="amountDisplay" color="onFeature" numberOfLines={1} adjustsFontSizeToFit>
+      <Typography
+        variant="amountDisplay"
+        color="onFeature"
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {formatRupees(amountPaise)}
       </Typography>
       {detail ? (
