@@ -2,23 +2,17 @@ import { randomInt } from 'node:crypto';
 
 import { createIndiaTimestamp, getIndiaDate } from '@/core/calendar';
 
-import type { Backend, StockedDrink } from './support/backend';
+import type { Backend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
+import { RUM } from './support/purchase';
+import { NEARBY_POINT, createUniqueDrink } from './support/testData';
 
 const DAY_MS = 24 * 60 * 60_000;
-/** 450 m north of the simulated phone. */
-const NEARBY_POINT = { lat: 13.04585, lng: 80.2341 };
 const MAHE = { id: 'mahe', name: 'Mahe', minAge: 21, lat: 11.701, lng: 75.536 };
 
-/** A rum whose name no search for another drink matches. */
-function createUniqueRum(): StockedDrink {
-  const letters = Array.from({ length: 9 }, () => String.fromCharCode(97 + randomInt(26)));
-  return { name: `Z${letters.join('')}`, genre: 'rum', volumeMl: 750, pricePaise: 84_000 };
-}
-
 async function openNewStore(phone: Phone, backend: Backend) {
-  const drink = createUniqueRum();
+  const drink = createUniqueDrink(RUM);
   const store = await backend.createStore({ ...NEARBY_POINT, items: [drink] });
   const account = await backend.createAccount({ balancePaise: 200_000 });
   await phone.launch({ account, url: `/store/${store.id}` });
@@ -26,11 +20,11 @@ async function openNewStore(phone: Phone, backend: Backend) {
   return { drink, store };
 }
 
-test('Acceptance check 4, search: a drink that an admin stocks is found with price and distance', async ({
+test('a drink that comes back into stock is found from Home with price and distance', async ({
   phone,
   backend,
 }) => {
-  const drink = createUniqueRum();
+  const drink = createUniqueDrink(RUM);
   const store = await backend.createStore({
     ...NEARBY_POINT,
     items: [{ ...drink, inStock: false }],
@@ -75,7 +69,7 @@ test('a drink that is out of stock says "No store nearby stocks this"', async ({
   phone,
   backend,
 }) => {
-  const drink = createUniqueRum();
+  const drink = createUniqueDrink(RUM);
   await backend.createStore({ ...NEARBY_POINT, items: [{ ...drink, inStock: false }] });
   await phone.launch({ account: await backend.createAccount(), url: '/search' });
 
@@ -142,7 +136,7 @@ test('a saved store and drink are listed under Saved', async ({ phone, backend }
 });
 
 test('a drink that is removed leaves Saved', async ({ phone, backend }) => {
-  const drink = createUniqueRum();
+  const drink = createUniqueDrink(RUM);
   const store = await backend.createStore({ ...NEARBY_POINT, items: [drink] });
   const account = await backend.createAccount();
   await backend.call('PUT', `/saved/products/${store.productIds[0]}`, { as: account });

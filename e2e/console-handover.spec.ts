@@ -1,7 +1,8 @@
-import { createStaffedStore, expectBalance, openTab, payByScan } from './support/console';
+import { createStaffedStore, openTab, payByScan } from './support/console';
 import { expect, test } from './support/fixtures';
 import { confirmHandover, enterHandoverCode, handOverByCode } from './support/handover';
 import { placeOrder } from './support/orders';
+import { getBalancePaise } from './support/wallet';
 
 test('one scan and one tap hand over an order, with one look-up for many camera frames', async ({
   backend,
@@ -98,7 +99,7 @@ test('Can’t fulfil refunds the order and marks the missing drink out of stock'
   await phone.getButton('Cancel and refund ₹1,680').click();
 
   await expect(phone.getText('No orders waiting')).toBeVisible();
-  await expectBalance(backend, customer, 500_000);
+  expect(await getBalancePaise(backend, customer)).toBe(500_000);
   await openTab(phone, 'Stock');
   await expect(phone.getText('650 ml · Out of stock')).toBeVisible();
   await expect(phone.getText('2 of 3 in stock')).toBeVisible();
@@ -134,7 +135,7 @@ test('a part refund returns that amount to the customer', async ({ backend, phon
   await phone.getButton('Refund ₹120.50').click();
 
   await expect(phone.getText('₹120.50 refunded')).toBeVisible();
-  await expectBalance(backend, customer, 355_050);
+  expect(await getBalancePaise(backend, customer)).toBe(355_050);
   await phone.capture('console/payments');
 });
 

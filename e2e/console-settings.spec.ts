@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import { createStaffedStore, expectBalance, openTab } from './support/console';
+import { createStaffedStore, openTab } from './support/console';
 import { expect, test } from './support/fixtures';
 import { placeOrder } from './support/orders';
+import { getBalancePaise } from './support/wallet';
 
 test('new opening hours reach the customer’s store page', async ({ backend, phone }) => {
   const { store, staff, customer } = await createStaffedStore(backend);
@@ -44,7 +45,7 @@ test('a pause past an order’s expiry refunds the order', async ({ backend, pho
   await phone.getButton('Yes, pause').click();
 
   await expect(phone.getText('Store paused. 1 order was refunded.')).toBeVisible();
-  await expectBalance(backend, customer, 500_000);
+  expect(await getBalancePaise(backend, customer)).toBe(500_000);
 });
 
 test('a paused store reopens early', async ({ backend, phone }) => {

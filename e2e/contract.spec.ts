@@ -12,6 +12,7 @@ import { createPhoneNumber, type Backend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { placeOrder } from './support/orders';
 import { API_URL } from './support/settings';
+import { createUniqueName } from './support/testData';
 
 const FAKE_VALUES = {
   storeId: STORE.id,
@@ -70,7 +71,7 @@ const CALLS: Record<string, (values: Values) => Call> = {
 
 /** Creates the real counterpart of each of FAKE_VALUES. The caller is also the store's staff. */
 async function createRealValues(backend: Backend): Promise<[Values, SignInResult]> {
-  const drink = { ...RUM, name: `Contract Rum ${randomUUID().replace(/[^a-f]/g, '')}` };
+  const drink = { ...RUM, name: createUniqueName() };
   const store = await backend.createStore({ items: [drink] });
   const balancePaise = 500_000;
   const as = await backend.createAccount({ role: 'staff', storeId: store.id, balancePaise });

@@ -1,19 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
 import { createPhoneNumber, type Backend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { RETURNING_USER_VALUES, sendGift } from './support/gifts';
 import { handOverByCode } from './support/handover';
 import { passAgeGate, requestSignInCode } from './support/onboarding';
 import { Phone } from './support/Phone';
+import { BENGALURU, createUniqueName } from './support/testData';
 import { answerPaymentPage, getBalancePaise } from './support/wallet';
 
-const BENGALURU = { lat: 12.9716, lng: 77.5946 };
 const PRICE_PAISE = 164_000;
 const BALANCE_PAISE = 500_000;
 
 async function setUpSender(backend: Backend, balancePaise = BALANCE_PAISE) {
-  const name = `Shiraz ${randomUUID().slice(0, 8)}`;
+  const name = `Shiraz ${createUniqueName()}`;
   const drink = { name, genre: 'wine', volumeMl: 750, pricePaise: PRICE_PAISE } as const;
   const store = await backend.createStore({ items: [drink] });
   const sender = await backend.createAccount({ balancePaise });

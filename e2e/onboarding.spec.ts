@@ -1,8 +1,8 @@
 import { createPhoneNumber } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { passAgeGate, requestSignInCode } from './support/onboarding';
+import { BENGALURU } from './support/testData';
 
-const BENGALURU = { lat: 12.9716, lng: 77.5946 };
 const ACTIVE_AREA_NAMES = [
   ...['Chandigarh', 'Chennai', 'Coimbatore', 'Erode', 'Goa'],
   ...['Mahe', 'Nilgiris', 'Puducherry', 'Tiruppur', 'Vijayawada'],

@@ -5,7 +5,6 @@ import {
   BALANCE_PAISE,
   BEER,
   confirmPayment,
-  createUniqueDrink,
   editStock,
   enterOrderCode,
   launchCart,
@@ -13,6 +12,7 @@ import {
   RUM,
 } from './support/purchase';
 import { API_URL } from './support/settings';
+import { createUniqueDrink } from './support/testData';
 import { answerPaymentPage, getBalancePaise } from './support/wallet';
 
 test('Acceptance check 5, short balance: a top-up is offered and no order is created', async ({

@@ -5,13 +5,13 @@ import {
   arrangePurchase,
   BALANCE_PAISE,
   confirmPayment,
-  createUniqueDrink,
   enterOrderCode,
   launchCart,
   listOrders,
   readPickupCode,
   RUM,
 } from './support/purchase';
+import { createUniqueDrink } from './support/testData';
 import { getBalancePaise } from './support/wallet';
 
 test('Acceptance check 6, order and pickup: a paid order is collected with its code, once', async ({

@@ -4,9 +4,8 @@ import type { Backend } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { placeOrder } from './support/orders';
 import type { Phone } from './support/Phone';
+import { BENGALURU } from './support/testData';
 import { createPhoto, fillTicketForm, pickPhotos, TICKET_SUBJECT } from './support/tickets';
-
-const BENGALURU = { lat: 12.9716, lng: 77.5946 };
 
 async function listTickets(backend: Backend, account: SignInResult) {
   const page: PageTicketView = await backend.call('GET', '/tickets', { as: account });

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
 
@@ -7,11 +7,6 @@ import type { SignInResult, TicketView } from '@/api/schema';
 import type { Backend } from './backend';
 import type { Phone } from './Phone';
 import { API_URL } from './settings';
-
-/** A word that no search for another store or drink matches. */
-export function createUniqueName(): string {
-  return `Z${Array.from({ length: 9 }, () => String.fromCharCode(97 + randomInt(26))).join('')}`;
-}
 
 export async function launchAsAdmin(phone: Phone, backend: Backend, url = '/'): Promise<void> {
   const account = await backend.createAccount({ role: 'admin', name: 'Anita Rao' });

@@ -66,11 +66,14 @@ export class Backend {
     return this.call('POST', '/dev/stores', { data });
   }
 
+  /** The messages that `phone` has received, newest first. */
+  async listSms(phone: string): Promise<{ text: string }[]> {
+    return (await this.call('GET', `/dev/sms?phone=${encodeURIComponent(phone)}`)).items;
+  }
+
   /** Waits until `phone` has received `count` messages and returns the newest. */
   async waitForSms(phone: string, count = 1): Promise<string> {
-    const listMessages = async (): Promise<{ text: string }[]> =>
-      (await this.call('GET', `/dev/sms?phone=${encodeURIComponent(phone)}`)).items;
-    await expect.poll(async () => (await listMessages()).length).toBeGreaterThanOrEqual(count);
-    return (await listMessages())[0]?.text ?? '';
+    await expect.poll(async () => (await this.listSms(phone)).length).toBeGreaterThanOrEqual(count);
+    return (await this.listSms(phone))[0]?.text ?? '';
   }
 }

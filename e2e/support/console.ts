@@ -1,5 +1,3 @@
-import { expect } from '@playwright/test';
-
 import type { ScanPayReceipt, SignInResult } from '@/api/schema';
 
 import type { Backend, CreatedStore, StockedDrink } from './backend';
@@ -38,14 +36,6 @@ export function payByScan(
     as: customer,
     data: { qrText: store.qrText, amountPaise },
   });
-}
-
-export async function expectBalance(
-  backend: Backend,
-  customer: SignInResult,
-  balancePaise: number,
-) {
-  expect(await backend.call('GET', '/wallet', { as: customer })).toMatchObject({ balancePaise });
 }
 
 export function openTab(phone: Phone, name: string): Promise<void> {

@@ -2,10 +2,6 @@ import type { OrderView, PageCatalogueItem, SignInResult } from '@/api/schema';
 
 import type { Backend, CreatedStore } from './backend';
 
-async function countSms(backend: Backend, phone: string): Promise<number> {
-  return (await backend.call('GET', `/dev/sms?phone=${encodeURIComponent(phone)}`)).items.length;
-}
-
 /**
  * Pays for an order through the API, from the wallet of `customer`. `quantities` follow the order
  * of the store's `productIds`; by default the order holds one of the first drink.
@@ -26,7 +22,7 @@ export async function placeOrder(
     return { productId, qty, pricePaise: item?.pricePaise };
   });
   const cart = { storeId: store.id, items };
-  const smsCount = await countSms(backend, customer.user.phone);
+  const smsCount = (await backend.listSms(customer.user.phone)).length;
   await backend.call('POST', '/orders/request-code', { as, data: cart });
   const code = (await backend.waitForSms(customer.user.phone, smsCount + 1)).slice(0, 6);
   return backend.call('POST', '/orders', { as, data: { ...cart, code } });

@@ -1,5 +1,3 @@
-import { randomInt } from 'node:crypto';
-
 import type { OrderView, SignInResult, StockPage } from '@/api/schema';
 
 import type { Backend, CreatedStore, StockedDrink } from './backend';
@@ -30,12 +28,6 @@ export interface Purchase {
   store: CreatedStore;
   /** The stored values of a phone whose cart holds the store's drinks. */
   storedValues: Record<string, unknown>;
-}
-
-/** `drink` under a name that no other store stocks and no other name resembles. */
-export function createUniqueDrink(drink: StockedDrink): StockedDrink {
-  const letters = Array.from({ length: 9 }, () => String.fromCharCode(97 + randomInt(26)));
-  return { ...drink, name: `Z${letters.join('')}` };
 }
 
 /** A store with its staff, and a customer with a balance. */
