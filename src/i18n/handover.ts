@@ -48,6 +48,10 @@ export const handoverText = {
   cannotHandOver: 'Can’t hand over',
   giftStaysValid: 'Not handed over. The gift stays valid.',
   handedOver: (title: string) => `${title} handed over`,
+  unconfirmed: {
+    title: 'Not confirmed yet',
+    message: 'Keep the drinks until Hand over goes through. Tapping it again is safe.',
+  },
   recordedEarlier: {
     title: 'Already recorded as handed over',
     message: 'Your earlier tap probably went through. Hand it over unless a colleague just did.',

@@ -29,6 +29,7 @@ export function HandoverSheet({ storeId, handover, onClose }: HandoverSheetProps
   const [hasLostResponse, setHasLostResponse] = useState(false);
   const isGift = handover.kind === 'gift';
   const title = handover.orderNumber === null ? text.gift : text.order(handover.orderNumber);
+  const isRefused = isRefusal(confirmation.error);
   const isRecordedEarlier =
     hasLostResponse && hasErrorCode(confirmation.error, 'order_collected', 'gift_redeemed');
 
@@ -60,7 +61,8 @@ export function HandoverSheet({ storeId, handover, onClose }: HandoverSheetProps
       ) : (
         <ErrorNotice error={confirmation.error} />
       )}
-      {isRefusal(confirmation.error) ? (
+      {hasLostResponse && !isRefused && <Notice {...text.unconfirmed} />}
+      {isRefused ? (
         <Button label={commonText.done} onPress={onClose} />
       ) : (
         <Column gap="xs">
@@ -68,7 +70,8 @@ export function HandoverSheet({ storeId, handover, onClose }: HandoverSheetProps
           <Button
             label={text.cannotHandOver}
             variant="destructive"
-            isDisabled={confirmation.isPending}
+            // After a lost response the handover may already be recorded.
+            isDisabled={confirmation.isPending || hasLostResponse}
             onPress={() => (isGift ? closeWithMessage(text.giftStaysValid) : setIsCancelling(true))}
           />
         </Column>

@@ -156,6 +156,18 @@ describe('handover', () => {
     expect(await screen.findByText(/already collected/)).toBeOnTheScreen();
   });
 
+  it('cannot call a gift still valid after a lost response', async () => {
+    const phone = createTestPhone(STAFF);
+    await enterCode(phone, 'R8TD5WHN');
+    await screen.findByText('Check photo ID: 21 or older');
+    act(() => phone.device.setState({ network: 'responses-lost' }));
+
+    await pressButton('Hand over');
+
+    await screen.findByText('Not confirmed yet');
+    expect(screen.getByRole('button', { name: 'Can’t hand over' })).toBeDisabled();
+  });
+
   it('recognises its own handover after a lost response', async () => {
     const phone = createTestPhone(STAFF);
     await enterCode(phone, 'B3N9TC');
