@@ -92,6 +92,7 @@ export const commonText = {
 
   fields: {
     required: 'Fill this in.',
+    checkForm: 'Something above is missing. Check the form.',
     tooLong: (maxLength: number) => `Use ${maxLength} characters or fewer.`,
     amountInvalid: 'Enter an amount in rupees, like 1,250 or 99.50.',
     amountTooLow: (amount: string) => `Enter at least ${amount}.`,

@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
 
+import { commonText } from '@/i18n/common';
 import { Button } from '@/ui/components/Button';
-import { ErrorNotice } from '@/ui/components/Notice';
+import { ErrorNotice, Notice } from '@/ui/components/Notice';
 import { Screen, ScrollContent } from '@/ui/components/Screen';
 
 export interface FormContainerProps extends PropsWithChildren {
@@ -12,9 +13,15 @@ export interface FormContainerProps extends PropsWithChildren {
   error: unknown;
 }
 
-export function FormScreen({ title, children, ...props }: FormContainerProps) {
+interface FormScreenProps extends FormContainerProps {
+  /** For an invalid field that cannot take the focus, and so may be scrolled out of view. */
+  hasInvalidChoice?: boolean;
+}
+
+export function FormScreen({ title, children, ...props }: FormScreenProps) {
   const footer = (
     <>
+      {props.hasInvalidChoice && <Notice tone="error" title={commonText.fields.checkForm} />}
       <ErrorNotice error={props.error} />
       <Button label={props.submitLabel} isBusy={props.isBusy} onPress={props.onSubmit} />
     </>

@@ -123,6 +123,14 @@ describe('wallet caps', () => {
 });
 
 describe('stores', () => {
+  it('says beside Save that a choice is missing', async () => {
+    await launchSignedIn(phone, '/admin/store/new');
+
+    await pressButton('Save store');
+
+    expect(await screen.findByText(/^Something above is missing/)).toBeOnTheScreen();
+  });
+
   it('says when no store matches', async () => {
     phone.server.handle('get', '/admin/stores', () => createPage([]));
     await launchSignedIn(phone, '/admin/stores');

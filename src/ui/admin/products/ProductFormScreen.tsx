@@ -59,6 +59,7 @@ export function ProductFormScreen({ product }: { product?: ProductRecord }) {
       submitLabel={text.save}
       onSubmit={handleSubmit(submitProduct)}
       isBusy={saveProduct.isPending}
+      hasInvalidChoice={Boolean(formState.errors.genre)}
       error={saveProduct.error}
     >
       <Column align="center">

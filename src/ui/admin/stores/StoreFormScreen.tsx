@@ -62,6 +62,7 @@ function StoreForm({ areas, store }: { areas?: AdminAreaView[]; store?: AdminSto
       submitLabel={text.save}
       onSubmit={handleSubmit(submitStore)}
       isBusy={saveStore.isPending}
+      hasInvalidChoice={Boolean(formState.errors.areaId ?? formState.errors.hours)}
       error={getRefusedField(saveStore.error) ? null : saveStore.error}
     >
       <FormField control={control} name="name" label={text.name} autoCapitalize="words" />
