@@ -114,6 +114,11 @@ REFUSED_FILES = {
         create_csv(HEADER, *["a,50,1"] * (MAX_ROW_COUNT + 1)),
         "import_too_many_rows",
     ),
+    # This archive is not a whole workbook, so only a count before parsing gives this code.
+    "too many workbook rows": (
+        create_archive("<row><c><v>1</v></c></row>" * 2 * MAX_ROW_COUNT),
+        "import_too_many_rows",
+    ),
 }
 
 

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 import unicodedata
 from collections import Counter
 from collections.abc import Iterable, Iterator, Sequence
@@ -27,6 +28,7 @@ MAX_COLUMN_COUNT = 64
 HEADER_SEARCH_ROW_COUNT = 30
 EXCEL_ROW_COUNT = 1_048_576
 ZIP_SIGNATURE = b"PK\x03\x04"
+CELL_VALUE_PATTERN = re.compile(rb"<v>[^<]|<is>")
 DELIMITERS = ",;\t|"
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 
@@ -101,10 +103,21 @@ def read_csv(content: bytes) -> Sheet:
     return limit_rows(collect_rows(read_csv_records(str(match))))
 
 
+def count_filled_rows(archive: ZipFile) -> int:
+    """Scan the sheets' XML for rows with a value, which is far faster than parsing them."""
+    return sum(
+        bool(CELL_VALUE_PATTERN.search(row_xml))
+        for member in archive.infolist()
+        if member.filename.startswith("xl/worksheets/")
+        for row_xml in archive.read(member).split(b"</row>")
+    )
+
+
 def read_workbook(content: bytes) -> list[Sheet]:
     with ZipFile(io.BytesIO(content)) as archive:
         if sum(member.file_size for member in archive.infolist()) > MAX_EXPANDED_BYTES:
             raise ImportFileTooLargeError(f"The workbook expands past {MAX_EXPANDED_BYTES} bytes.")
+        check_row_count(count_filled_rows(archive) - HEADER_SEARCH_ROW_COUNT)
     sheets: list[Sheet] = []
     with closing(
         openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True)

@@ -93,7 +93,7 @@ def match_columns(row: Row, spec: FieldSpec, chosen_title: str | None) -> list[i
             for index, title in enumerate(get_titles(row))
             if title.casefold() == chosen_title.casefold()
         ]
-    titles = [normalize_title(cell) for cell in row.cells]
+    titles = [normalize_title(cell) if cell else "" for cell in row.cells]
     for pattern in spec.patterns:
         if indexes := [index for index, title in enumerate(titles) if re.fullmatch(pattern, title)]:
             return indexes
