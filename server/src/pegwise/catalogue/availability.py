@@ -8,7 +8,7 @@ from sqlalchemy import Select, and_, bindparam, func, or_, select, true
 
 from pegwise.catalogue.models import Product, StockItem
 from pegwise.catalogue.schemas import ProductAvailability, ProductDetail, ProductStoreParameters
-from pegwise.core.errors import NotFoundError
+from pegwise.catalogue.service import load_product
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.stores.distance import DISTANCE_METERS
 from pegwise.stores.models import Store
@@ -43,13 +43,8 @@ SIZES_STATEMENT = AVAILABILITY_STATEMENT.where(
 ).order_by(Product.volume_ml)
 
 
-async def check_product_exists(unit: UnitOfWork, product_id: UUID) -> None:
-    if await unit.session.get(Product, product_id) is None:
-        raise NotFoundError(f"No product has id {product_id}.")
-
-
 async def load_product_detail(unit: UnitOfWork, product_id: UUID, area_id: str) -> ProductDetail:
-    await check_product_exists(unit, product_id)
+    await load_product(unit.session, product_id)
     rows = await unit.fetch_rows(SIZES_STATEMENT, {"product_id": product_id, "area_id": area_id})
     sizes = {row.product_id: ProductAvailability.model_validate(row) for row in rows}
     return ProductDetail(**dict(sizes[product_id]), sizes=list(sizes.values()))
@@ -93,7 +88,7 @@ async def load_product_store_page(
     }
     rows = await unit.fetch_rows(build_stores_statement(query.sort), parameters)
     if not rows:
-        await check_product_exists(unit, product_id)
+        await load_product(unit.session, product_id)
     total = rows[0].total if rows else 0
     start = get_schedule_start(unit.now)
     return {

@@ -12,9 +12,10 @@ from pegwise.areas.models import Area
 from pegwise.areas.service import check_area_active, load_area
 from pegwise.auth.sessions import AuthenticatedUser
 from pegwise.catalogue.models import Product, StockItem
+from pegwise.catalogue.service import load_product
 from pegwise.core.clock import get_day_start, get_local_date
 from pegwise.core.codes import generate_code
-from pegwise.core.errors import InvalidRequestError, NotFoundError, RateLimitedError
+from pegwise.core.errors import InvalidRequestError, RateLimitedError
 from pegwise.core.phone import normalize_phone
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.gifts.errors import (
@@ -28,10 +29,10 @@ from pegwise.gifts.refunds import publish_gift_events, refund_gifts
 from pegwise.gifts.schemas import GiftChoice, GiftRequest
 from pegwise.gifts.service import build_redeemable_stock_condition
 from pegwise.limits.service import is_phone_excluded
-from pegwise.orders.store_lock import lock_store_for_sale
 from pegwise.rate_limits.service import consume_rate_limit
 from pegwise.sms.outbox import enqueue_sms
 from pegwise.sms.templates import format_gift_sms
+from pegwise.stores.locks import lock_store_for_sale
 from pegwise.stores.models import Store
 from pegwise.stores.service import check_store_affiliated
 from pegwise.wallet.ledger import debit_wallet
@@ -68,9 +69,7 @@ async def load_gift_offer(
     area = await load_chosen_area(unit, choice)
     check_age(sender.dob, area.min_age, unit.now)
     check_area_active(area)
-    product = await unit.session.get(Product, choice.product_id)
-    if product is None:
-        raise NotFoundError(f"No product has id {choice.product_id}.")
+    product = await load_product(unit.session, choice.product_id)
     rows = await unit.session.execute(
         select(Store.id, StockItem.price_paise)
         .join(StockItem)

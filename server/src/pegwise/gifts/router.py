@@ -2,10 +2,11 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Path, Query
-from sqlalchemy import ColumnElement, and_, func, or_, select, update
+from sqlalchemy import ColumnElement, and_, or_, select, update
 
 from pegwise.areas.schemas import OptionalCoordinates
 from pegwise.auth.dependencies import CurrentUser
+from pegwise.core.counting import count_rows
 from pegwise.core.pagination import PageQuery, fetch_page
 from pegwise.core.schemas import Page
 from pegwise.core.unit_of_work import Unit
@@ -95,10 +96,7 @@ async def list_received_gifts(unit: Unit, user: CurrentUser, page: PageQuery) ->
 @router.get("/gifts/unseen-count")
 async def count_unseen_gifts(unit: Unit, user: CurrentUser) -> UnseenGiftCount:
     """Count the open received gifts that are not marked seen, for the tab's badge."""
-    result = await unit.session.execute(
-        select(func.count()).where(build_unseen_condition(user.phone))
-    )
-    return UnseenGiftCount(count=result.scalar_one())
+    return UnseenGiftCount(count=await count_rows(unit.session, build_unseen_condition(user.phone)))
 
 
 @router.post("/gifts/mark-seen", status_code=204)

@@ -19,7 +19,7 @@ from pegwise.handover.errors import CodeEntryLockedError, UnknownCodeError
 from pegwise.handover.models import CodeEntryLock
 from pegwise.orders.errors import OrderCancelledError, OrderCollectedError, OrderExpiredError
 from pegwise.orders.models import Order
-from pegwise.orders.store_lock import lock_store_for_sale
+from pegwise.stores.locks import lock_store_for_sale
 from pegwise.stores.models import Store
 
 MAX_FAILURE_COUNT = 5

@@ -24,9 +24,9 @@ from pegwise.orders.collection_deadline import load_collect_by_times
 from pegwise.orders.models import OPEN_ORDER_STATUSES, Order, OrderStatus
 from pegwise.orders.notifications import publish_order_events, send_order_sms
 from pegwise.orders.service import check_order_open, load_order
-from pegwise.orders.store_lock import lock_store_for_sale
 from pegwise.sms.templates import format_order_ready_sms
 from pegwise.stock.service import mark_out_of_stock
+from pegwise.stores.locks import lock_store_for_sale
 from pegwise.stores.models import Store
 
 

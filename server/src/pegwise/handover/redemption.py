@@ -8,6 +8,7 @@ from pegwise.areas.service import load_area
 from pegwise.audit.service import record_audit_entry
 from pegwise.auth.users import find_user_by_phone
 from pegwise.catalogue.models import Product, StockItem
+from pegwise.catalogue.service import describe_product
 from pegwise.core.money import format_rupees
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.earnings.models import EarningSource
@@ -44,7 +45,7 @@ async def load_gift_line(unit: UnitOfWork, context: EntryContext, gift: Gift) ->
     if stock_item is None or not stock_item.in_stock:
         raise GiftNotStockedError(
             f"Store {context.store.id} does not stock {product.id}.",
-            reason=f"{product.name}, {product.volume_ml} ml",
+            reason=describe_product(product),
         )
     store_price_paise = gift.store_prices.get(str(context.store.id), stock_item.price_paise)
     return OrderLine(

@@ -20,7 +20,7 @@ from pegwise.handover.schemas import (
     QueuedOrder,
     StoreCancellation,
 )
-from pegwise.orders.router import OrderIdPath
+from pegwise.orders.schemas import OrderIdPath
 
 router = APIRouter(tags=["handover"])
 

@@ -22,7 +22,7 @@ from pegwise.imports.price_import import ImportCounts, apply_price_list
 from pegwise.imports.price_list import PriceRow, parse_price_list, read_price_table
 from pegwise.imports.store_import import apply_store_list, create_daily_hours
 from pegwise.imports.store_list import parse_store_list
-from pegwise.stock.locks import lock_store, lock_stores
+from pegwise.stores.locks import lock_catalogue, lock_catalogues
 from pegwise.stores.models import Store, StoredHours
 from pegwise.stores.schedule import TimeOfDay
 from pegwise.stores.service import resolve_store
@@ -88,9 +88,9 @@ async def lock_target_stores(
     session: AsyncSession, store: str | None, area_names: Sequence[str]
 ) -> Sequence[Store]:
     if store:
-        return [await lock_store(session, (await resolve_store(session, store)).id)]
+        return [await lock_catalogue(session, (await resolve_store(session, store)).id)]
     area_ids = [(await load_area(session, name.lower())).id for name in area_names]
-    stores = await lock_stores(session, Store.area_id.in_(area_ids))
+    stores = await lock_catalogues(session, Store.area_id.in_(area_ids))
     if not stores:
         raise NotFoundError(f"No store is in {area_ids}; run import-stores first.")
     return stores

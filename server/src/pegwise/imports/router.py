@@ -20,8 +20,8 @@ from pegwise.imports.schemas import (
 )
 from pegwise.imports.sheets import MAX_FILE_BYTES
 from pegwise.stock.errors import StockVersionStaleError
-from pegwise.stock.locks import lock_store
 from pegwise.stock.queries import load_stock_entries
+from pegwise.stores.locks import lock_catalogue
 from pegwise.stores.service import load_store
 
 router = APIRouter(prefix="/stores/{storeId}/price-list", tags=["stock"])
@@ -71,7 +71,7 @@ async def import_price_list(
         read_price_table, await read_upload(upload), upload.chosen_titles
     )
     price_list = await asyncio.to_thread(parse_price_list, table)
-    store = await lock_store(unit.session, store_id)
+    store = await lock_catalogue(unit.session, store_id)
     if upload.catalogue_version != store.catalogue_version:
         raise StockVersionStaleError(
             f"catalogueVersion is {upload.catalogue_version} and the current version is "

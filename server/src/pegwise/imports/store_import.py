@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pegwise.catalogue.versions import mark_catalogues_changed
 from pegwise.imports.price_import import ImportCounts
 from pegwise.imports.store_list import StoreRow
-from pegwise.stock.locks import lock_stores
+from pegwise.stores.locks import lock_catalogues
 from pegwise.stores.models import Store, StoredHours
 
 
@@ -23,7 +23,7 @@ async def apply_store_list(
     affiliated: bool,
 ) -> ImportCounts:
     """Add or update stores. An existing store keeps what the file and the options omit."""
-    stores = await lock_stores(session, Store.area_id.in_({row.area_id for row in rows}))
+    stores = await lock_catalogues(session, Store.area_id.in_({row.area_id for row in rows}))
     stores_by_key = {(store.area_id, store.licence_number): store for store in stores}
     counts = ImportCounts()
     changed_store_ids = []

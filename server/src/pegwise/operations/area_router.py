@@ -20,8 +20,8 @@ from pegwise.store_settings.service import (
     ClosurePeriodError,
     check_closure_period,
     format_local_time,
-    lock_stores,
 )
+from pegwise.stores.locks import lock_stores_exclusively
 from pegwise.stores.models import Store
 
 MAX_CLOSURE_DURATION = timedelta(days=90)
@@ -75,7 +75,7 @@ async def add_area_closure(
     check_closure_period(request.starts_at, request.ends_at, MAX_CLOSURE_DURATION)
     if request.ends_at <= unit.now:
         raise ClosurePeriodError("endsAt is in the past.")
-    store_ids = await lock_stores(unit.session, Store.area_id == area.id)
+    store_ids = await lock_stores_exclusively(unit.session, Store.area_id == area.id)
     values = {"area_id": area.id, **dict(request)}
     # An identical closure means that this request is a retry after a lost response.
     if closure := await unit.session.scalar(select(Closure).filter_by(**values)):

@@ -2,6 +2,7 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
+from fastapi import Path
 from pydantic import Field
 
 from pegwise.areas.schemas import AreaView, ClosureView
@@ -12,6 +13,8 @@ from pegwise.core.phone import PhoneInput
 from pegwise.core.schemas import ApiModel, AreaId, InputText, Latitude, Longitude
 from pegwise.store_settings.schemas import ClosureReason, ClosureTime, WeeklyHours
 from pegwise.stores.schedule import WeeklyInterval
+
+UserIdPath = Annotated[UUID, Path(alias="userId")]
 
 
 class AdminOverview(ApiModel):

@@ -18,12 +18,13 @@ from pegwise.operations.schemas import (
     NewStore,
     StaffAssignment,
     StoreFields,
+    UserIdPath,
 )
 from pegwise.operations.stores import build_store_view, save_store, search_stores
-from pegwise.operations.user_router import UserIdPath
 from pegwise.operations.users import load_user
 from pegwise.orders.cancellation import cancel_open_orders
-from pegwise.store_settings.service import lock_store, serialize_hours, set_store_hours
+from pegwise.store_settings.service import serialize_hours, set_store_hours
+from pegwise.stores.locks import lock_store_exclusively
 from pegwise.stores.models import Store, generate_qr_token
 from pegwise.stores.service import load_store
 
@@ -62,7 +63,7 @@ async def update_store(
     unit: Unit, admin: Admin, store_id: StoreIdPath, request: StoreFields
 ) -> AdminStoreView:
     """Edit a store within its area. Orders that new hours make uncollectable are refunded."""
-    store = await lock_store(unit.session, store_id)
+    store = await lock_store_exclusively(unit.session, store_id)
     await save_store(unit.session, store, request)
     summary = f"Edited {store.name}."
     if serialize_hours(request.hours) != store.hours:
@@ -77,7 +78,7 @@ async def set_store_affiliation(
     unit: Unit, admin: Admin, store_id: StoreIdPath, change: AffiliationChange
 ) -> AdminStoreView:
     """Start or end an affiliation. Ending it cancels and refunds the store's open orders."""
-    store = await lock_store(unit.session, store_id)
+    store = await lock_store_exclusively(unit.session, store_id)
     store.affiliated = change.affiliated
     summary = f"Affiliated {store.name}."
     if not change.affiliated:
@@ -91,7 +92,7 @@ async def set_store_affiliation(
 @router.post("/{storeId}/qr-rotation", status_code=204)
 async def rotate_store_qr(unit: Unit, admin: Admin, store_id: StoreIdPath) -> None:
     """Replace the store's payment QR. Printed copies of the old one stop working."""
-    store = await lock_store(unit.session, store_id)
+    store = await lock_store_exclusively(unit.session, store_id)
     store.qr_token = generate_qr_token()
     summary = f"Replaced the payment QR of {store.name}."
     record_audit_entry(unit, admin.id, "store.rotate_qr", store.id, summary)

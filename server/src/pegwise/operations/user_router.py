@@ -1,7 +1,6 @@
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Query
 from sqlalchemy import select
 
 from pegwise.audit.service import record_audit_entry
@@ -15,15 +14,13 @@ from pegwise.core.phone import PhoneInput, normalize_phone
 from pegwise.core.schemas import Page
 from pegwise.core.unit_of_work import Unit
 from pegwise.events.publisher import Topic, publish_user_event
-from pegwise.operations.schemas import AdminUserView, DateOfBirthCorrection
+from pegwise.operations.schemas import AdminUserView, DateOfBirthCorrection, UserIdPath
 from pegwise.operations.users import build_user_view, load_user
 from pegwise.orders.models import Order
 from pegwise.orders.schemas import OrderView
 from pegwise.orders.views import load_order_views
 from pegwise.wallet.history import fetch_transaction_page
 from pegwise.wallet.schemas import WalletTransactionView
-
-UserIdPath = Annotated[UUID, Path(alias="userId")]
 
 router = APIRouter(prefix="/users")
 

@@ -70,7 +70,7 @@ async def lock_open_orders(unit: UnitOfWork, store_ids: Collection[UUID]) -> Seq
 
 
 async def cancel_open_orders(unit: UnitOfWork, store_id: UUID, reason: str) -> int:
-    """Cancel a store's open orders and return their count. Lock the store FOR UPDATE first."""
+    """Cancel a store's open orders and return their count. Lock the store exclusively first."""
     orders = await lock_open_orders(unit, [store_id])
     await cancel_orders(unit, orders, reason)
     return len(orders)
@@ -81,7 +81,7 @@ async def cancel_uncollectable_orders(
 ) -> int:
     """Cancel the orders whose store stays closed until they expire, and return their count.
 
-    Lock the stores FOR UPDATE and apply the new hours or closure first.
+    Lock the stores exclusively and apply the new hours or closure first.
     """
     open_orders = await lock_open_orders(unit, store_ids)
     collect_by_times = await load_collect_by_times(unit, open_orders)

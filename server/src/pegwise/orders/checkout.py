@@ -14,16 +14,16 @@ from pegwise.catalogue.models import Product, StockItem
 from pegwise.core.codes import generate_code
 from pegwise.core.errors import ChangedLine
 from pegwise.core.unit_of_work import UnitOfWork
-from pegwise.orders.collection_deadline import compute_collect_by, load_closures
+from pegwise.orders.collection_deadline import compute_collect_by
 from pegwise.orders.errors import CartChangedError, StoreNotOpeningError
 from pegwise.orders.models import PICKUP_CODE_LENGTH, Order, OrderStatus, StoredOrderLine
 from pegwise.orders.notifications import publish_order_events
 from pegwise.orders.schemas import CheckoutCart, OrderView
-from pegwise.orders.store_lock import lock_store_for_sale
 from pegwise.orders.views import build_order_view
+from pegwise.stores.locks import lock_store_for_sale
 from pegwise.stores.models import Store
 from pegwise.stores.schedule import Interval
-from pegwise.stores.service import check_store_affiliated
+from pegwise.stores.service import check_store_affiliated, load_closures
 from pegwise.wallet.ledger import debit_wallet
 from pegwise.wallet.models import TransactionType
 

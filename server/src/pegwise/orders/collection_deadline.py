@@ -4,35 +4,14 @@ from collections.abc import Collection, Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, or_, select
+from sqlalchemy import select
 
 from pegwise.areas.models import Closure
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.orders.models import Order
 from pegwise.stores.models import Store
 from pegwise.stores.schedule import Interval, compute_open_intervals
-
-CLOSURES_STATEMENT = (
-    select(Closure)
-    .where(
-        Closure.ends_at > bindparam("now"),
-        or_(
-            Closure.area_id == any_(bindparam("area_ids", type_=ARRAY(Text))),
-            Closure.store_id == any_(bindparam("store_ids", type_=ARRAY(Uuid))),
-        ),
-    )
-    .order_by(Closure.starts_at)
-)
-
-
-async def load_closures(unit: UnitOfWork, stores: Collection[Store]) -> list[Closure]:
-    """Return the current and future closures of `stores` and of their areas."""
-    parameters = {
-        "now": unit.now,
-        "store_ids": [store.id for store in stores],
-        "area_ids": list({store.area_id for store in stores}),
-    }
-    return list(await unit.session.scalars(CLOSURES_STATEMENT, parameters))
+from pegwise.stores.service import load_closures
 
 
 def compute_collect_by(

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Query
 from sqlalchemy import select
 
 from pegwise.areas.schemas import OptionalCoordinates
@@ -20,6 +20,7 @@ from pegwise.orders.models import OPEN_ORDER_STATUSES, Order
 from pegwise.orders.schemas import (
     CheckoutCart,
     OrderDetail,
+    OrderIdPath,
     OrderListParameters,
     OrderQuote,
     OrderRequest,
@@ -30,8 +31,6 @@ from pegwise.orders.views import load_order_detail, load_order_views
 from pegwise.wallet.ledger import check_can_spend
 
 router = APIRouter(prefix="/orders", tags=["orders"])
-
-OrderIdPath = Annotated[UUID, Path(alias="orderId")]
 
 
 @router.post("/quote")

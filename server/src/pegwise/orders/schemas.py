@@ -1,8 +1,9 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal, TypeVar
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from fastapi import Path
+from pydantic import AfterValidator, Field
 
 from pegwise.auth.schemas import OneTimeCodeInput
 from pegwise.catalogue.models import Genre
@@ -14,23 +15,37 @@ from pegwise.stores.summary import StoreSummary
 MAX_LINE_QUANTITY = 12
 MAX_LINE_COUNT = 20
 
+OrderIdPath = Annotated[UUID, Path(alias="orderId")]
 
-class CheckoutLine(ApiModel):
+
+class CartLine(ApiModel):
     product_id: UUID
     qty: int = Field(strict=True, ge=1, le=MAX_LINE_QUANTITY)
+
+
+LineT = TypeVar("LineT", bound=CartLine)
+
+
+def check_unique_products(items: list[LineT]) -> list[LineT]:
+    if len({line.product_id for line in items}) < len(items):
+        raise ValueError("items names a productId more than once")
+    return items
+
+
+CartLines = Annotated[
+    list[LineT],
+    Field(min_length=1, max_length=MAX_LINE_COUNT),
+    AfterValidator(check_unique_products),
+]
+
+
+class CheckoutLine(CartLine):
     price_paise: Paise = Field(description="The unit price that the customer saw.")
 
 
 class CheckoutCart(ApiModel):
     store_id: UUID
-    items: list[CheckoutLine] = Field(min_length=1, max_length=MAX_LINE_COUNT)
-
-    @field_validator("items")
-    @classmethod
-    def check_unique_products(cls, items: list[CheckoutLine]) -> list[CheckoutLine]:
-        if len({line.product_id for line in items}) < len(items):
-            raise ValueError("items names a productId more than once")
-        return items
+    items: CartLines[CheckoutLine]
 
 
 class OrderRequest(CheckoutCart):

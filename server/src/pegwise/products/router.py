@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from pegwise.auth.dependencies import Admin
 from pegwise.catalogue.schemas import ProductIdPath
+from pegwise.catalogue.service import load_product
 from pegwise.core.schemas import Page
 from pegwise.core.unit_of_work import Unit
 from pegwise.products import service
@@ -30,7 +31,7 @@ async def create_product(unit: Unit, admin: Admin, body: ProductInput) -> Produc
 @router.get("/{productId}")
 async def get_admin_product(unit: Unit, _: Admin, product_id: ProductIdPath) -> ProductRecord:
     """Return one product for editing."""
-    return ProductRecord.model_validate(await service.load_product(unit.session, product_id))
+    return ProductRecord.model_validate(await load_product(unit.session, product_id))
 
 
 @router.put("/{productId}")

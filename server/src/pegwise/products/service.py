@@ -7,12 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pegwise.audit.service import record_audit_entry
 from pegwise.catalogue.models import Product, StockItem
 from pegwise.catalogue.search_text import normalize_search_text
+from pegwise.catalogue.service import describe_product, load_product
 from pegwise.catalogue.versions import mark_catalogues_changed
-from pegwise.core.errors import NotFoundError, ProblemError
+from pegwise.core.errors import ProblemError
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.imports.values import split_volume
 from pegwise.products.schemas import ProductInput
-from pegwise.stock.locks import lock_stores
+from pegwise.stores.locks import lock_catalogues
 from pegwise.stores.models import Store
 
 
@@ -24,17 +25,6 @@ class ProductExistsError(ProblemError):
 class ProductNameHasSizeError(ProblemError):
     status = 422
     code = "product_name_has_size"
-
-
-async def load_product(session: AsyncSession, product_id: UUID) -> Product:
-    product = await session.get(Product, product_id)
-    if product is None:
-        raise NotFoundError(f"No product has id {product_id}.")
-    return product
-
-
-def describe_product(product: Product) -> str:
-    return f"{product.name}, {product.volume_ml} ml"
 
 
 async def save_product(session: AsyncSession, product: Product, values: ProductInput) -> None:
@@ -70,7 +60,7 @@ async def update_product(
     lists_product = select(StockItem).where(
         StockItem.store_id == Store.id, StockItem.product_id == product_id
     )
-    stores = await lock_stores(unit.session, lists_product.exists())
+    stores = await lock_catalogues(unit.session, lists_product.exists())
     await save_product(unit.session, product, values)
     await mark_catalogues_changed(unit.session, [store.id for store in stores])
     summary = f"Changed {previous_description} to {describe_product(product)} ({product.genre})."

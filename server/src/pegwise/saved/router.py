@@ -6,8 +6,8 @@ from pegwise.areas.age import check_age
 from pegwise.areas.schemas import OptionalCoordinates
 from pegwise.areas.service import load_area
 from pegwise.auth.dependencies import CurrentUser, StoreIdPath
-from pegwise.catalogue.availability import check_product_exists
 from pegwise.catalogue.schemas import ProductAvailability, ProductIdPath
+from pegwise.catalogue.service import load_product
 from pegwise.core.schemas import Page
 from pegwise.core.unit_of_work import Unit
 from pegwise.saved import service
@@ -31,7 +31,7 @@ async def list_saved_products(
 @router.put("/products/{productId}", status_code=204)
 async def save_product(unit: Unit, user: CurrentUser, product_id: ProductIdPath) -> None:
     """Save a drink. Saving it again changes nothing."""
-    await check_product_exists(unit, product_id)
+    await load_product(unit.session, product_id)
     await service.save_item(unit, SavedProduct, user.id, product_id=product_id)
 
 

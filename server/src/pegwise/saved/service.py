@@ -2,12 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from pegwise.catalogue.availability import AVAILABILITY_STATEMENT
 from pegwise.catalogue.models import Product
 from pegwise.catalogue.schemas import ProductAvailability
+from pegwise.core.counting import count_rows
 from pegwise.core.errors import ProblemError
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.saved.models import SavedProduct, SavedStore
@@ -32,8 +33,7 @@ async def save_item(
         .values(user_id=user_id, created_at=unit.now, **item_key)
         .on_conflict_do_nothing()
     )
-    result = await unit.session.execute(select(func.count()).where(model.user_id == user_id))
-    if result.scalar_one() > MAX_SAVED_COUNT:
+    if await count_rows(unit.session, model.user_id == user_id) > MAX_SAVED_COUNT:
         raise SavedLimitReachedError(f"A saved list holds at most {MAX_SAVED_COUNT} items.")
 
 

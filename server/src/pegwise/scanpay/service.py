@@ -12,7 +12,6 @@ from pegwise.core.money import format_rupees
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.earnings.models import EarningSource
 from pegwise.earnings.recording import record_earning
-from pegwise.orders.store_lock import lock_store_for_sale
 from pegwise.scanpay.errors import (
     OwnPaymentRefundError,
     PayerDeletedError,
@@ -23,6 +22,7 @@ from pegwise.scanpay.errors import (
 from pegwise.scanpay.models import ScanPayment
 from pegwise.scanpay.qr import load_store_id_by_qr
 from pegwise.scanpay.schemas import ScanPayRequest
+from pegwise.stores.locks import lock_store_for_sale
 from pegwise.stores.models import Store
 from pegwise.stores.service import check_store_affiliated
 from pegwise.wallet.ledger import debit_wallet, lock_wallet, refund_wallet

@@ -7,13 +7,13 @@ from sqlalchemy import update
 
 from pegwise.audit.service import record_audit_entry
 from pegwise.catalogue.models import Product, StockItem
+from pegwise.catalogue.service import describe_product, load_product
 from pegwise.catalogue.versions import mark_catalogues_changed
 from pegwise.core.money import format_rupees
 from pegwise.core.unit_of_work import UnitOfWork
-from pegwise.products.service import describe_product, load_product
 from pegwise.stock.errors import PriceChangeUnconfirmedError, StockVersionStaleError
-from pegwise.stock.locks import lock_store
 from pegwise.stock.schemas import StockEdit, StockEntry
+from pegwise.stores.locks import lock_catalogue
 from pegwise.stores.models import Store
 
 LARGE_PRICE_CHANGE_PERCENT = 30
@@ -64,7 +64,7 @@ async def mark_stock_confirmed(unit: UnitOfWork, store: Store) -> None:
 async def set_stock_item(
     unit: UnitOfWork, actor_id: UUID, store_id: UUID, product_id: UUID, edit: StockEdit
 ) -> StockEntry:
-    store = await lock_store(unit.session, store_id)
+    store = await lock_catalogue(unit.session, store_id)
     product = await load_product(unit.session, product_id)
     item = await unit.session.get(StockItem, (store_id, product_id))
     check_stock_edit(item, edit)
@@ -88,7 +88,7 @@ async def set_stock_item(
 
 
 async def confirm_stock(unit: UnitOfWork, actor_id: UUID, store_id: UUID) -> None:
-    store = await lock_store(unit.session, store_id)
+    store = await lock_catalogue(unit.session, store_id)
     await mark_stock_confirmed(unit, store)
     summary = f"Confirmed the stock and prices of {store.name}."
     record_audit_entry(unit, actor_id, "stock.confirm", store_id, summary)

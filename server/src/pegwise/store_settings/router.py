@@ -10,6 +10,7 @@ from pegwise.store_settings.schemas import (
     StoreSettings,
     StoreSettingsChange,
 )
+from pegwise.stores.locks import lock_store_exclusively
 from pegwise.stores.service import load_store
 
 router = APIRouter(prefix="/stores/{storeId}", tags=["store settings"])
@@ -26,7 +27,7 @@ async def update_store_hours(
     unit: Unit, operator: StoreOperator, store_id: StoreIdPath, change: HoursChange
 ) -> StoreSettingsChange:
     """Replace the weekly hours. Orders that can no longer be collected are refunded."""
-    store = await service.lock_store(unit.session, store_id)
+    store = await lock_store_exclusively(unit.session, store_id)
     cancelled_count = await service.set_store_hours(unit, store, change.hours)
     summary = f"Changed the opening hours of {store.name}. Orders refunded: {cancelled_count}."
     record_audit_entry(unit, operator.id, "store.set_hours", store.id, summary)
@@ -39,7 +40,7 @@ async def pause_store(
     unit: Unit, operator: StoreOperator, store_id: StoreIdPath, request: PauseRequest
 ) -> StoreSettingsChange:
     """Close the store until `endsAt`. Orders that can no longer be collected are refunded."""
-    store = await service.lock_store(unit.session, store_id)
+    store = await lock_store_exclusively(unit.session, store_id)
     cancelled_count = await service.replace_pause(unit, store, request)
     end_time = service.format_local_time(request.ends_at)
     summary = f"Paused {store.name} until {end_time}. Orders refunded: {cancelled_count}."
@@ -51,7 +52,7 @@ async def pause_store(
 @router.delete("/pause")
 async def resume_store(unit: Unit, operator: StoreOperator, store_id: StoreIdPath) -> StoreSettings:
     """End the store's pause. A closure of the whole area stays."""
-    store = await service.lock_store(unit.session, store_id)
+    store = await lock_store_exclusively(unit.session, store_id)
     await service.remove_pause(unit, store)
     record_audit_entry(unit, operator.id, "store.resume", store.id, f"Resumed {store.name}.")
     return await service.build_store_settings(unit, store)

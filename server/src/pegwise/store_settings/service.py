@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pegwise.areas.models import Closure
@@ -19,7 +19,7 @@ from pegwise.orders.models import OPEN_ORDER_STATUSES, Order
 from pegwise.store_settings.schemas import PauseRequest, StoreSettings
 from pegwise.stores.models import Store, StoredHours
 from pegwise.stores.schedule import WeeklyInterval
-from pegwise.stores.service import load_store, load_store_closures
+from pegwise.stores.service import load_closures
 
 MAX_PAUSE_DURATION = timedelta(days=30)
 HOURS_CHANGED_REASON = "The store changed its opening hours"
@@ -28,17 +28,6 @@ HOURS_CHANGED_REASON = "The store changed its opening hours"
 class ClosurePeriodError(ProblemError):
     status = 422
     code = "closure_period_invalid"
-
-
-async def lock_stores(session: AsyncSession, condition: ColumnElement[bool]) -> Sequence[UUID]:
-    """Wait for the checkouts in progress at the matching stores, and hold back new ones."""
-    statement = select(Store.id).where(condition).order_by(Store.id).with_for_update()
-    return (await session.scalars(statement)).all()
-
-
-async def lock_store(session: AsyncSession, store_id: UUID) -> Store:
-    await lock_stores(session, Store.id == store_id)
-    return await load_store(session, store_id)
 
 
 def check_closure_period(starts_at: datetime, ends_at: datetime, max_duration: timedelta) -> None:
@@ -84,7 +73,7 @@ async def count_open_orders(session: AsyncSession, store_id: UUID) -> int:
 
 
 async def build_store_settings(unit: UnitOfWork, store: Store) -> StoreSettings:
-    closures = await load_store_closures(unit, store)
+    closures = await load_closures(unit, [store])
     pauses = (ClosureView.model_validate(closure) for closure in closures if closure.store_id)
     return StoreSettings(
         id=store.id,

@@ -11,7 +11,7 @@ from pegwise.core.unit_of_work import Unit
 from pegwise.stores.browsing import AreaParameters, check_area_browsable, create_json_response
 from pegwise.stores.listing import load_store_page, load_store_pins
 from pegwise.stores.schemas import StoreDetail, StoreListParameters, StorePage, StorePin
-from pegwise.stores.service import load_store, load_store_closures
+from pegwise.stores.service import load_closures, load_store
 from pegwise.stores.summary import load_store_summaries
 
 router = APIRouter(tags=["stores"])
@@ -54,5 +54,5 @@ async def get_store(
         min_age=area.min_age,
         licence_number=store.licence_number,
         hours=store.hours,
-        closures=await load_store_closures(unit, store),
+        closures=await load_closures(unit, [store]),
     )

@@ -1,13 +1,25 @@
-from collections.abc import Sequence
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Text, cast, func, or_, select
+from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, cast, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pegwise.areas.models import Closure
 from pegwise.core.errors import InvalidRequestError, NotFoundError, ProblemError
 from pegwise.core.unit_of_work import UnitOfWork
 from pegwise.stores.models import Store
+
+CLOSURES_STATEMENT = (
+    select(Closure)
+    .where(
+        Closure.ends_at > bindparam("now"),
+        or_(
+            Closure.area_id == any_(bindparam("area_ids", type_=ARRAY(Text))),
+            Closure.store_id == any_(bindparam("store_ids", type_=ARRAY(Uuid))),
+        ),
+    )
+    .order_by(Closure.starts_at)
+)
 
 
 class StoreNotAffiliatedError(ProblemError):
@@ -41,12 +53,11 @@ def check_store_affiliated(store: Store) -> None:
         raise StoreNotAffiliatedError(f"Store {store.id} takes no wallet payments.")
 
 
-async def load_store_closures(unit: UnitOfWork, store: Store) -> Sequence[Closure]:
-    """Return the current and future closures of `store` and of its area."""
-    statement = (
-        select(Closure)
-        .where(or_(Closure.store_id == store.id, Closure.area_id == store.area_id))
-        .where(Closure.ends_at > unit.now)
-        .order_by(Closure.starts_at)
-    )
-    return (await unit.session.scalars(statement)).all()
+async def load_closures(unit: UnitOfWork, stores: Collection[Store]) -> list[Closure]:
+    """Return the current and future closures of `stores` and of their areas."""
+    parameters = {
+        "now": unit.now,
+        "store_ids": [store.id for store in stores],
+        "area_ids": list({store.area_id for store in stores}),
+    }
+    return list(await unit.session.scalars(CLOSURES_STATEMENT, parameters))

@@ -1,7 +1,6 @@
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Query
 from sqlalchemy import select
 
 from pegwise.audit.service import record_audit_entry
@@ -15,13 +14,12 @@ from pegwise.support.models import Ticket, TicketStatus
 from pegwise.support.schemas import (
     AdminTicketQuery,
     AdminTicketView,
+    TicketIdPath,
     TicketReply,
     WalletPayoutRequest,
 )
 from pegwise.support.service import add_support_answer, load_ticket, set_ticket_status
 from pegwise.support.views import build_admin_ticket_view, build_admin_ticket_views
-
-TicketIdPath = Annotated[UUID, Path(alias="ticketId")]
 
 router = APIRouter(prefix="/admin/tickets")
 

@@ -14,10 +14,9 @@ from pegwise.core.schemas import Page
 from pegwise.core.unit_of_work import Unit
 from pegwise.idempotency.service import IdempotencyKey
 from pegwise.support import admin_router, service
-from pegwise.support.admin_router import TicketIdPath
 from pegwise.support.models import Ticket, TicketPhoto
 from pegwise.support.photos import convert_uploads
-from pegwise.support.schemas import TicketForm, TicketReply, TicketView
+from pegwise.support.schemas import TicketForm, TicketIdPath, TicketReply, TicketView
 from pegwise.support.views import build_ticket_view, build_ticket_views
 
 router = APIRouter(tags=["support"])

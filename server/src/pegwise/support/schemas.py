@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from fastapi import UploadFile
+from fastapi import Path, UploadFile
 from pydantic import Field
 
 from pegwise.core.pagination import PageParameters
@@ -11,6 +11,8 @@ from pegwise.earnings.schemas import BankTransferRecord
 from pegwise.support.models import MessageAuthor, TicketKind, TicketStatus
 
 MessageText = Annotated[InputText, Field(min_length=1, max_length=4000)]
+
+TicketIdPath = Annotated[UUID, Path(alias="ticketId")]
 
 
 class TicketForm(ApiModel):

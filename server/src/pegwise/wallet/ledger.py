@@ -1,8 +1,8 @@
 """The only code that changes a balance.
 
-Row locks are taken in this order: idempotency record, one-time code, store, order or gift or
-payment or top-up, wallet, statement. A transaction that changes several wallets sorts them by
-user_id.
+Row locks are taken in this order: user, idempotency record, one-time code, store, code entry lock,
+order or gift or payment or top-up, wallet, statement. A foreign key takes a lock too, so lock the
+store before the wallet if a new row will refer to it. Several wallets are locked in user_id order.
 """
 
 from uuid import UUID
