@@ -20,6 +20,7 @@ from tests.support.database import (
 from tests.support.factory import Factory
 from tests.support.fakes import FakeClock, FakeSmsSender
 from tests.support.settings import create_test_settings
+from tests.support.shop import create_shop
 
 
 @pytest.fixture(scope="session")
@@ -84,3 +85,13 @@ async def client(api, resources):
 @pytest.fixture
 def factory(resources):
     return Factory(resources)
+
+
+@pytest.fixture
+async def shop(client, factory, sms):
+    return await create_shop(client, factory, sms)
+
+
+@pytest.fixture
+async def recipient(factory):
+    return await factory.create_customer()

@@ -11,9 +11,6 @@ import pytest
 from pegwise.audit.models import AuditEntry
 from tests.support.assertions import get_refusal
 from tests.support.scenario import OPERATIONS, create_scenario
-from tests.support.shop import shop
-
-__all__ = ["shop"]
 
 
 class Audience(StrEnum):

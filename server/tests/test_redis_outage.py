@@ -5,9 +5,6 @@ from redis.asyncio import Redis
 
 from tests.support.assertions import get_refusal
 from tests.support.servers import find_free_port
-from tests.support.shop import shop
-
-__all__ = ["shop"]
 
 
 @pytest.fixture(autouse=True)

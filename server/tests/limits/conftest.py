@@ -1,9 +1,5 @@
 import pytest
 
-from tests.support.shop import recipient, shop
-
-__all__ = ["recipient", "shop"]
-
 
 @pytest.fixture
 async def store(factory):

@@ -1,8 +1,5 @@
 from tests.support.scenario import create_late_top_up, create_scenario
-from tests.support.shop import shop
 from tests.support.tickets import open_ticket
-
-__all__ = ["shop"]
 
 
 async def test_audit_log_names_the_admin_and_the_action(factory, call_as_admin):

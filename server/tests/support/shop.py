@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 
-import pytest
 from httpx import AsyncClient
 from sqlalchemy import update
 
@@ -94,13 +93,3 @@ async def create_shop(client, factory, sms):
     await factory.create_stock_item(store, product, PRICE_PAISE)
     customer = await factory.create_customer(balance_paise=BALANCE_PAISE)
     return Shop(client, sms, store, product, customer, await factory.create_staff(store))
-
-
-@pytest.fixture
-async def shop(client, factory, sms):
-    return await create_shop(client, factory, sms)
-
-
-@pytest.fixture
-async def recipient(factory):
-    return await factory.create_customer()

@@ -1,3 +1,0 @@
-from tests.support.shop import shop
-
-__all__ = ["shop"]

@@ -1,3 +1,0 @@
-from tests.support.shop import recipient, shop
-
-__all__ = ["recipient", "shop"]
