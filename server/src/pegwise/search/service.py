@@ -38,11 +38,11 @@ NUMBERS = bindparam("numbers", type_=ARRAY(Text))
 def build_matches_statement(
     *, has_text: bool, has_genre: bool, has_size: bool
 ) -> Select[*tuple[Any, ...]]:
-    """Select the in-stock products that match, each with its score and lowest price."""
-    lowest_price = (
-        select(StockItem.price_paise)
+    """Select the in-stock products that match, each with its score."""
+    # Unlike EXISTS, this cannot be planned as a scan of all the area's stock items.
+    any_stock_item = (
+        select(StockItem.product_id)
         .where(IN_STOCK_IN_AREA, StockItem.product_id == Product.id)
-        .order_by(StockItem.price_paise)
         .limit(1)
         .lateral()
     )
@@ -79,10 +79,9 @@ def build_matches_statement(
             Product.volume_ml,
             Product.search_name,
             Product.compact_name,
-            lowest_price.c.price_paise.label("lowest_price_paise"),
             score.label("score"),
         )
-        .join_from(Product, lowest_price, true())
+        .join_from(Product, any_stock_item, true())
         .where(*conditions)
     )
 
@@ -127,16 +126,19 @@ def build_search_statement(
         .limit(bindparam("limit"))
         .subquery()
     )
-    # Stores are counted after LIMIT, for the rows of the page alone.
-    store_count = select(func.count()).where(
-        IN_STOCK_IN_AREA, StockItem.product_id == page.c.product_id
+    # Prices are aggregated after LIMIT, for the rows of the page alone.
+    prices = (
+        select(func.min(StockItem.price_paise), func.count())
+        .where(IN_STOCK_IN_AREA, StockItem.product_id == page.c.product_id)
+        .lateral()
     )
-    return select(
-        *page.c["product_id", "name", "genre", "volume_ml", "lowest_price_paise"],
-        store_count.scalar_subquery(),
-        page.c.score,
-        page.c.total,
-    ).order_by(page.c.rank)
+    return (
+        select(
+            *page.c["product_id", "name", "genre", "volume_ml"], prices, *page.c["score", "total"]
+        )
+        .join_from(page, prices, true())
+        .order_by(page.c.rank)
+    )
 
 
 async def fetch_matches(

@@ -251,6 +251,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "product_id", name=op.f("pk_stock_items")),
     )
     op.create_index(
+        op.f("ix_stock_items_area_id_product_id"),
+        "stock_items",
+        ["area_id", "product_id"],
+        unique=False,
+        postgresql_where=sa.text("in_stock"),
+    )
+    op.create_index(
         op.f("ix_stock_items_area_id_product_id_price_paise"),
         "stock_items",
         ["area_id", "product_id", "price_paise"],
