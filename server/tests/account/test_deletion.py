@@ -159,3 +159,15 @@ async def test_self_exclusion_outlasts_the_deletion(client, shop, delete_account
 
     response = await shop.post("/orders/request-code", shop.build_cart(), account)
     assert response.json()["code"] == "self_excluded"
+
+
+async def test_self_exclusion_passes_to_an_account_that_an_admin_created(
+    client, factory, shop, delete_account, sign_up_again
+):
+    await post_exclusion(client, shop.customer, 30)
+    await delete_account(shop.customer)
+    await factory.create_staff(shop.store, phone=shop.customer.phone)
+
+    wallet = await get_json(client, await sign_up_again(shop.customer), "/wallet")
+
+    assert wallet["limits"]["excludedUntil"] is not None

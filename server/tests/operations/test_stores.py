@@ -1,9 +1,12 @@
 import pytest
 
+from pegwise.auth.users import find_or_create_user
+from pegwise.core.unit_of_work import open_unit_of_work
 from pegwise.orders.models import OrderStatus
 from pegwise.stores.models import Store
 from tests.support.assertions import get_refusal
 from tests.support.factory import DAILY_HOURS
+from tests.support.locks import start_blocked_request
 from tests.support.order_rows import ORDER_TOTAL_PAISE, insert_order
 from tests.support.tickets import open_ticket
 
@@ -114,6 +117,17 @@ async def test_number_without_an_account_can_be_staff(call_as_admin, store):
     [member] = response.json()["staff"]
 
     assert (member["phone"], member["hasSignedIn"]) == ("+919160912345", False)
+
+
+async def test_number_can_be_made_staff_while_it_signs_up(resources, call_as_admin, store):
+    phone = "+919160912345"
+
+    async with open_unit_of_work(resources) as unit:
+        user = await find_or_create_user(unit.session, phone, unit.now)
+        request = call_as_admin("POST", f"stores/{store.id}/staff", {"phone": phone})
+        task = await start_blocked_request(unit, request)
+
+    assert [member["id"] for member in (await task).json()["staff"]] == [str(user.id)]
 
 
 async def test_assigned_staff_has_access_at_once(client, factory, call_as_admin, store):

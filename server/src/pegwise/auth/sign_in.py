@@ -8,10 +8,11 @@ from pegwise.auth.models import AgeBlock, CodePurpose
 from pegwise.auth.one_time_codes import consume_code
 from pegwise.auth.schemas import SignInResult, UserView, VerifyRequest
 from pegwise.auth.sessions import create_session_token
-from pegwise.auth.users import find_user_by_phone, sign_up_user
+from pegwise.auth.users import find_or_create_user, find_user_by_phone
 from pegwise.core.hashing import compute_keyed_hash
 from pegwise.core.phone import normalize_phone
 from pegwise.core.unit_of_work import UnitOfWork
+from pegwise.wallet.closing import inherit_wallet_limits
 
 AGE_BLOCK_DURATION = timedelta(hours=24)
 
@@ -43,7 +44,9 @@ async def sign_in_user(unit: UnitOfWork, request: VerifyRequest) -> SignInResult
     user = await find_user_by_phone(unit.session, phone)
     if user is None or user.dob is None:
         await check_sign_up_age(unit, phone, request.dob, area)
-        user = await sign_up_user(unit, phone)
+        user = await find_or_create_user(unit.session, phone, unit.now)
         user.dob = request.dob
+    # Not only at sign-up, because an admin can create the account and set its dob.
+    await inherit_wallet_limits(unit, user.id, phone)
     token = create_session_token(unit, user.id)
     return SignInResult(token=token, user=UserView.model_validate(user))
