@@ -15,6 +15,7 @@ router = APIRouter(tags=["areas"])
 
 @router.get("/areas")
 async def list_areas(unit: Unit) -> Page[AreaView]:
+    """List every area by name, active or not."""
     areas = await unit.session.scalars(select(Area).order_by(Area.name))
     return Page(items=[AreaView.model_validate(area) for area in areas])
 

@@ -33,9 +33,11 @@ async def verify_sign_in_code(unit: Unit, request: VerifyRequest) -> SignInResul
 
 @router.post("/auth/sign-out", status_code=204)
 async def sign_out(unit: Unit, user: CurrentUser) -> None:
+    """Revoke the session that the bearer token names."""
     await revoke_session(unit, user)
 
 
 @router.get("/me")
 async def get_profile(user: CurrentUser) -> UserView:
+    """Give the signed-in user with their current role and store."""
     return UserView.model_validate(user)

@@ -27,7 +27,7 @@ MAX_TITLE_LENGTH = 100
 
 @dataclass(frozen=True)
 class FieldSpec:
-    """`patterns` match a whole title, normalised and without spaces. An earlier pattern wins."""
+    """`patterns` match a whole title, normalized and without spaces. An earlier pattern wins."""
 
     patterns: tuple[str, ...]
     required: bool = False

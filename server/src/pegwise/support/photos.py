@@ -18,7 +18,7 @@ JPEG_QUALITY = 88
 
 
 def apply_orientation(image: Image.Image) -> None:
-    # exif_transpose serialises the remaining tags again, and fails on a malformed one.
+    # exif_transpose serializes the remaining tags again, and fails on a malformed one.
     exif = image.getexif()
     for tag in set(exif) - {ExifTags.Base.Orientation}:
         del exif[tag]

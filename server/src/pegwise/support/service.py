@@ -65,7 +65,7 @@ async def create_ticket_once(
         form.model_dump_json(exclude={"photos"}),
         *(sha256(photo).hexdigest() for photo in photos),
     )
-    # The lock serialises a retry with its original request.
+    # The lock serializes a retry with its original request.
     await lock_active_user(unit.session, user_id)
     ticket = await unit.session.scalar(
         select(Ticket).where(Ticket.user_id == user_id, Ticket.idempotency_key == key)
