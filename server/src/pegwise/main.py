@@ -1,5 +1,6 @@
 """The API application. `pegwise serve` runs it."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -20,6 +21,9 @@ from pegwise.core.resources import Resources, create_resources
 from pegwise.core.settings import load_settings
 from pegwise.events.hub import run_event_hub
 from pegwise.events.schemas import declare_event_messages
+
+# Python's default of 700 starts several collections in each request that builds a list.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -76,4 +80,8 @@ def create_app(resources: Resources) -> FastAPI:
 def create_production_app() -> FastAPI:
     settings = load_settings()
     configure_logging(settings.log_level)
-    return create_app(create_resources(settings))
+    app = create_app(create_resources(settings))
+    # Routes, models and statements live as long as the process; the collector can skip them.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app
