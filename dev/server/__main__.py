@@ -31,9 +31,12 @@ SHUTDOWN_TIMEOUT_SECONDS = 5
 
 def open_api_socket(settings: DevSettings) -> socket.socket:
     try:
-        return socket.create_server((settings.api_host, settings.api_port))
+        api_socket = socket.create_server((settings.api_host, settings.api_port))
     except OSError as error:
         sys.exit(f"Cannot listen on API_PORT {settings.api_port}: {error.strerror}")
+    # asyncio does not set this on a socket that it is given, and each response would wait 40 ms.
+    api_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    return api_socket
 
 
 @contextmanager

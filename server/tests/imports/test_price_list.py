@@ -110,6 +110,10 @@ REFUSED_FILES = {
     "other archive": (create_archive("text"), "import_file_unreadable"),
     "two lists": (create_workbook(CLEAN_ROWS, CLEAN_ROWS), "import_sheet_ambiguous"),
     "expands hugely": (create_archive(" " * (MAX_EXPANDED_BYTES + 1)), "import_file_too_large"),
+    "declares entities": (
+        create_archive('<!DOCTYPE a [<!ENTITY b "c">]>'),
+        "import_file_too_large",
+    ),
     "too many rows": (
         create_csv(HEADER, *["a,50,1"] * (MAX_ROW_COUNT + 1)),
         "import_too_many_rows",

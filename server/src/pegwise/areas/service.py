@@ -1,8 +1,10 @@
 from collections.abc import Sequence
+from functools import lru_cache
 
-from shapely import Point
+from shapely import Point, from_geojson
 from shapely.geometry import shape
-from sqlalchemy import select
+from shapely.geometry.base import BaseGeometry
+from sqlalchemy import Text, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import undefer
 
@@ -28,9 +30,16 @@ def contains_point(area: Area, lat: float, lng: float) -> bool:
     return bool(shape(area.boundary).intersects(Point(lng, lat)))
 
 
+@lru_cache(maxsize=32)
+def parse_boundary(geojson: str) -> BaseGeometry:
+    """Memoized, because an exact outline has thousands of points."""
+    return from_geojson(geojson)
+
+
 async def find_area_at(session: AsyncSession, lat: float, lng: float) -> Area | None:
-    areas = await load_areas_with_boundaries(session)
-    return next((area for area in areas if contains_point(area, lat, lng)), None)
+    rows = await session.execute(select(Area, cast(Area.boundary, Text)).order_by(Area.id))
+    point = Point(lng, lat)
+    return next((area for area, geojson in rows if parse_boundary(geojson).intersects(point)), None)
 
 
 def check_area_active(area: Area) -> None:

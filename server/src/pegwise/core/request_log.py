@@ -4,6 +4,7 @@ import logging
 import secrets
 from time import perf_counter
 
+from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from pegwise.core.error_handlers import create_problem_response
@@ -44,7 +45,10 @@ class RequestLogMiddleware:
             nonlocal status
             if message["type"] == "http.response.start":
                 status = message["status"]
-                message["headers"] = [*message["headers"], (b"x-request-id", request_id.encode())]
+                headers = MutableHeaders(scope=message)
+                headers.append("X-Request-Id", request_id)
+                # A phone's HTTP cache outlives sign-out.
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
         try:

@@ -113,10 +113,20 @@ def count_filled_rows(archive: ZipFile) -> int:
     )
 
 
+def declares_entities(archive: ZipFile) -> bool:
+    """XML entities expand without bound, and no spreadsheet program writes any."""
+    # Removing NUL bytes makes the search cover UTF-16 as well.
+    return any(
+        b"<!ENTITY" in archive.read(member).replace(b"\0", b"") for member in archive.infolist()
+    )
+
+
 def read_workbook(content: bytes) -> list[Sheet]:
     with ZipFile(io.BytesIO(content)) as archive:
         if sum(member.file_size for member in archive.infolist()) > MAX_EXPANDED_BYTES:
             raise ImportFileTooLargeError(f"The workbook expands past {MAX_EXPANDED_BYTES} bytes.")
+        if declares_entities(archive):
+            raise ImportFileTooLargeError("The workbook declares XML entities, which expand.")
         check_row_count(count_filled_rows(archive) - HEADER_SEARCH_ROW_COUNT)
     sheets: list[Sheet] = []
     with closing(
