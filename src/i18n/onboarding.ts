@@ -1,7 +1,11 @@
+import { formatCount } from '@/i18n/format';
+
 export const onboardingText = {
   headline: 'Know the price before you go.',
   tagline: 'Find your drink nearby, pay in the app and collect it when it suits you.',
 
+  ageRequirement: (minAge: number, areaName: string) =>
+    `You must be ${minAge} or older in ${areaName}.`,
   location: {
     title: 'Where are you?',
     message: 'Pegwise uses your location only to find your area and the stores near you.',
@@ -11,8 +15,6 @@ export const onboardingText = {
 
   birthDate: {
     title: 'When were you born?',
-    requirement: (minAge: number, areaName: string) =>
-      `You must be ${minAge} or older in ${areaName}.`,
     changeArea: 'Change area',
     day: 'Day',
     month: 'Month',
@@ -40,11 +42,9 @@ export const onboardingText = {
     expandingTitle: 'We’re expanding soon',
     expandingMessage: 'Pegwise isn’t in your area yet. Travelling, or got a gift? Choose an area.',
     requestCity: 'Ask for your city',
-    activeAreas: (count: number) => `Available in ${count} ${count === 1 ? 'area' : 'areas'}`,
+    activeAreas: (count: number) => `Available in ${formatCount(count, 'area')}`,
     minAge: (minAge: number) => `${minAge}+`,
     selected: 'Current',
-    tooYoung: (minAge: number, areaName: string) =>
-      `You must be ${minAge} or older in ${areaName}.`,
     noneActive: 'No area is open right now',
   },
 

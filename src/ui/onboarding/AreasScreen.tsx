@@ -49,7 +49,7 @@ export function AreasScreen({ initialReason }: { initialReason?: AreaListReason 
   function selectArea(area: AreaView): void {
     detection.reset();
     if (user && computeAge(user.dob, now) < area.minAge) {
-      return showToast(text.tooYoung(area.minAge, area.name));
+      return showToast(onboardingText.ageRequirement(area.minAge, area.name));
     }
     void setSelectedArea(area);
     navigateBack();

@@ -14,7 +14,7 @@ import { Typography } from '@/ui/components/Typography';
 import { SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 
-const SHELF = [
+const HERO_BOTTLES = [
   { genre: 'wine', labelIndex: 0 },
   { genre: 'whisky', labelIndex: 1 },
   { genre: 'gin', labelIndex: 0 },
@@ -54,7 +54,7 @@ export function WelcomeHero() {
           {!isShort && <Typography color="onFeatureSecondary">{onboardingText.tagline}</Typography>}
         </Column>
         <Row justify="space-around" style={{ marginTop: SPACING.md, marginBottom: -5 }}>
-          {SHELF.map((bottle) => (
+          {HERO_BOTTLES.map((bottle) => (
             <Bottle key={bottle.genre} {...bottle} height={bottleHeight} />
           ))}
         </Row>

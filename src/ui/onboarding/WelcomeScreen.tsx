@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, ScrollView } from 'react-native';
 
@@ -48,7 +48,7 @@ function BirthDateStep({ area }: { area: SelectedArea }) {
         <Typography variant="heading">{text.title}</Typography>
         <Row justify="space-between">
           <Typography variant="detail" color="textSecondary">
-            {text.requirement(area.minAge, area.name)}
+            {onboardingText.ageRequirement(area.minAge, area.name)}
           </Typography>
           <Button
             variant="text"
@@ -71,13 +71,22 @@ export function WelcomeScreen() {
   const [storedArea] = useStoredValue(SELECTED_AREA);
   // The stored copy can be older than an admin's change of the minimum age.
   const area = useAreas().data?.find(({ id }) => id === storedArea?.id) ?? storedArea;
+
+  // The keyboard shrinks the view, and the form is at its end. iOS resizes the view before
+  // `keyboardDidShow` and Android after it, so both events scroll.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
+
   return (
     <Screen isFullBleed>
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}
-        // The keyboard shrinks the view; the form and its button are at the end.
         onLayout={() => Keyboard.isVisible() && scrollRef.current?.scrollToEnd()}
       >
         <WelcomeHero />

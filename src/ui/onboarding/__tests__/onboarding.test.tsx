@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 
 import { SELECTED_AREA } from '@/hooks/useAreas';
 import { CONFIRMED_DOB } from '@/services/session';
@@ -44,6 +45,16 @@ describe('age and area gate', () => {
     await enterBirthDate('31', '02', 1990);
 
     expect(await screen.findByText(/Enter a real date/)).toBeOnTheScreen();
+  });
+
+  it('scrolls to the form when the keyboard opens', async () => {
+    const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
+    await launchApp(createTestPhone());
+    await screen.findByLabelText('Day');
+
+    act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500 } }));
+
+    expect(scrollToEnd).toHaveBeenCalled();
   });
 
   it('opens the area list when location is refused and the network city is unknown', async () => {
