@@ -26,5 +26,6 @@ export function useDrinkSearch({ text, genre, areaId }: DrinkSearchOptions) {
       api('get', '/search', { params: { query: { ...filters, cursor: pageParam } } }),
     ...CURSOR_PAGINATION,
     placeholderData: keepPreviousData,
+    meta: { persist: true },
   });
 }

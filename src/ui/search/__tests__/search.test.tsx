@@ -80,6 +80,19 @@ describe('search', () => {
     expect(screen.queryByText('No store nearby stocks this')).not.toBeOnTheScreen();
   });
 
+  it('shows the results of an earlier search offline after a restart', async () => {
+    const phone = createTestPhone();
+    await launchSignedIn(phone, '/search?q=monk');
+    await screen.findByText(RUM.name);
+    screen.unmount();
+    phone.device.setState({ network: 'offline' });
+
+    await launchApp(phone, '/search?q=monk');
+
+    await screen.findByText(/Prices as of/);
+    expect(screen.getByText(RUM.name)).toBeOnTheScreen();
+  });
+
   it('remembers a search whose result was opened', async () => {
     const phone = createTestPhone();
     await launchSignedIn(phone, '/search?q=monk');
