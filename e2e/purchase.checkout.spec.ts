@@ -90,7 +90,7 @@ test('a move to a store that lacks a drink names it and asks first', async ({ ph
   await backend.createStore({ items: [rum] });
   await launchCart(phone, purchase);
   await phone.getText('Compare nearby stores').click();
-  await phone.getText(`No ${beer.name} 650 ml`).click();
+  await phone.getText(`Missing: ${beer.name} 650 ml`).click();
   await phone.getButton('Move without it').click();
   await expect(phone.getButton('Pay ₹840')).toBeVisible();
 });

@@ -36,7 +36,7 @@ export const compareText = {
   cheapestGroup: 'Lowest total',
   completeGroup: 'Have everything',
   incompleteGroup: 'Missing one drink',
-  missing: (drink: string) => `No ${drink}`,
+  missing: (drink: string) => `Missing: ${drink}`,
   cheaper: (amount: string) => `${amount} less`,
   moreExpensive: (amount: string) => `${amount} more`,
   samePrice: 'Same price',

@@ -76,6 +76,20 @@ describe('cart', () => {
     ).toBeOnTheScreen();
   });
 
+  it('updates the store’s price after the cart found a new one', async () => {
+    const phone = createTestPhone();
+    refuseFirstQuote(phone, [RUM_PRICE_RISE]);
+    await launchWithCart(phone, `/store/${STORE.id}`);
+    await screen.findByText('₹840');
+    phone.server.handle('get', '/stores/{storeId}/catalogue', () =>
+      createPage([{ ...RUM, ...RUM_PRICE_RISE }]),
+    );
+    await pressButton(/View cart/);
+    await screen.findByText('We updated your cart');
+    await pressButton('Back');
+    expect(await screen.findByText('₹900')).toBeOnTheScreen();
+  });
+
   it('explains a cart that a stock change left empty', async () => {
     const phone = createTestPhone();
     refuseFirstQuote(phone, [{ ...RUM_PRICE_RISE, inStock: false }]);
@@ -141,6 +155,15 @@ describe('checkout', () => {
     await pressButton('Pay ₹1,480');
     expect(await screen.findByDisplayValue(VALID_CODE)).toBeOnTheScreen();
     expect(phone.server.getRequests('post', '/orders/request-code')).toHaveLength(1);
+  });
+
+  it('says once that the cart was updated when the payment finds a new price', async () => {
+    const phone = createTestPhone();
+    phone.server.refuse('post', '/orders', 409, 'cart_changed', { changedLines: [RUM_PRICE_RISE] });
+    await launchWithCart(phone);
+    await payWithCode(VALID_CODE);
+    await screen.findByText(/No money was taken/);
+    expect(screen.getAllByText(/updated your cart/)).toHaveLength(1);
   });
 
   it('requests a new code after the last one expired', async () => {
