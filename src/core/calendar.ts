@@ -6,6 +6,7 @@ dayjs.extend(utc);
 /** An ISO 8601 timestamp with an offset, or milliseconds since the epoch. */
 export type Instant = string | number;
 
+export const DAY_MS = 24 * 60 * 60_000;
 const INDIA_OFFSET_MINUTES = 330;
 
 /** The wall clock in India at `instant`, whatever the phone's time zone. For reading fields only. */

@@ -1,6 +1,5 @@
-import { getIndiaTime } from '@/core/calendar';
+import { DAY_MS, getIndiaTime } from '@/core/calendar';
 
-const DAY_MS = 24 * 60 * 60_000;
 const NOTICE_PERIOD_MS = 7 * DAY_MS;
 
 interface Period {

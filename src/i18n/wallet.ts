@@ -3,6 +3,7 @@ import type { TransactionStatus, TransactionType } from '@/api/schema';
 export const walletText = {
   title: 'Wallet',
   balance: 'Balance',
+  unknownBalance: '₹ –',
   balanceFailed: 'Couldn’t load your balance',
   topUp: 'Top up',
   limits: 'Limits',

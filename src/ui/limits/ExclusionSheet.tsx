@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { DAY_MS } from '@/core/calendar';
 import { useNow } from '@/hooks/useNow';
 import { useStartExclusion } from '@/hooks/useSpendingLimits';
 import { formatDateTime } from '@/i18n/format';
@@ -11,8 +12,6 @@ import { Row } from '@/ui/components/Layout';
 import { ErrorNotice } from '@/ui/components/Notice';
 import { Sheet } from '@/ui/components/Sheet';
 import { Typography } from '@/ui/components/Typography';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 interface ExclusionSheetProps {
   /** The end of the running exclusion; only durations that end later are offered. */

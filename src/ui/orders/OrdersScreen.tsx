@@ -8,11 +8,10 @@ import { useAllOrders } from '@/hooks/useOrders';
 import { ordersText } from '@/i18n/orders';
 import { PRODUCT_TILE_SIZE } from '@/ui/components/Bottle';
 import { Button } from '@/ui/components/Button';
-import { CartBar } from '@/ui/components/CartBar';
 import { PageTitle } from '@/ui/components/Headings';
 import { MessageView } from '@/ui/components/MessageView';
 import { QueryList } from '@/ui/components/QueryList';
-import { Screen } from '@/ui/components/Screen';
+import { ShoppingScreen } from '@/ui/components/ShoppingScreen';
 import { OrderRow } from '@/ui/orders/OrderRow';
 
 const text = ordersText.list;
@@ -22,7 +21,7 @@ export function OrdersScreen() {
   const [cart] = useCart();
   const orders = useAllOrders();
   return (
-    <Screen isTab footer={cart && <CartBar />}>
+    <ShoppingScreen isTab>
       <QueryList
         query={orders}
         getItems={(items) => items}
@@ -41,6 +40,6 @@ export function OrdersScreen() {
           </MessageView>
         }
       />
-    </Screen>
+    </ShoppingScreen>
   );
 }

@@ -36,7 +36,7 @@ export function BalanceCard({ wallet, onTopUp }: BalanceCardProps) {
           {text.balance}
         </Typography>
         <Typography variant="amountDisplay" color="onFeature" maxFontSizeMultiplier={1.2}>
-          {wallet ? formatRupees(wallet.balancePaise) : '₹ –'}
+          {wallet ? formatRupees(wallet.balancePaise) : text.unknownBalance}
         </Typography>
       </Column>
       <Column gap="sm">
