@@ -19,7 +19,7 @@ const SMS_POLL_INTERVAL_MS = 3_000;
 export type ReceivedGiftData = ReceivedGift &
   Partial<Pick<ReceivedGiftDetail, 'stores' | 'storeCount'>>;
 
-export interface GiftChoice {
+interface GiftChoice {
   productId?: string;
   areaId: string;
   /** Takes precedence over `areaId`. */
@@ -124,22 +124,6 @@ export function useGiftQuote({ productId, areaId, storeId }: GiftChoice) {
       : skipToken,
     staleTime: Infinity,
     gcTime: 0,
-  });
-}
-
-/** The area's stores that stock the drink, affiliated or not. */
-export function useGiftStores({ productId, areaId }: GiftChoice) {
-  const api = useApi();
-  const point = useUserPoint();
-  return useInfiniteQuery({
-    queryKey: ['gift-stores', productId, areaId],
-    queryFn: productId
-      ? ({ pageParam: cursor }: { pageParam: string | undefined }) =>
-          api('get', '/products/{productId}/stores', {
-            params: { path: { productId }, query: { areaId, ...point, cursor } },
-          })
-      : skipToken,
-    ...CURSOR_PAGINATION,
   });
 }
 

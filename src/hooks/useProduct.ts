@@ -7,11 +7,10 @@ import { useApi } from '@/providers/ServicesProvider';
 
 export type ProductStoreSort = 'distance' | 'price';
 
-/** A drink with its sizes and prices in `areaId`, by default the area that the user browses. */
-export function useProduct(productId: string, areaId?: string) {
+/** A drink with its sizes and prices in the area that the user browses. */
+export function useProduct(productId: string) {
   const api = useApi();
-  const area = useArea();
-  const query = { areaId: areaId ?? area.id };
+  const query = { areaId: useArea().id };
   return useQuery({
     queryKey: ['product', productId, query],
     queryFn: () => api('get', '/products/{productId}', { params: { path: { productId }, query } }),
@@ -19,21 +18,22 @@ export function useProduct(productId: string, areaId?: string) {
   });
 }
 
-/** The stores of the user's area that have the product in stock. */
-export function useProductStores(productId: string, sort: ProductStoreSort) {
+/** The stores of `areaId` that have the product in stock, affiliated or not. */
+export function useProductStores(productId: string, areaId: string, sort: ProductStoreSort) {
   const api = useApi();
   const point = useUserPoint();
-  const filters = { areaId: useArea().id, sort };
   return useInfiniteQuery({
-    queryKey: ['product-stores', productId, filters],
+    queryKey: ['product-stores', productId, areaId, sort],
     queryFn: ({ pageParam }) =>
       api('get', '/products/{productId}/stores', {
-        params: { path: { productId }, query: { ...filters, ...point, cursor: pageParam } },
+        params: { path: { productId }, query: { areaId, sort, ...point, cursor: pageParam } },
       }),
     ...CURSOR_PAGINATION,
-    // Another order keeps the rows while it loads; another product's prices must not show.
+    // The rows stay while another `sort` loads, but not for another product or area.
     placeholderData: (previousData, previousQuery) =>
-      previousQuery?.queryKey[1] === productId ? previousData : undefined,
+      previousQuery?.queryKey[1] === productId && previousQuery.queryKey[2] === areaId
+        ? previousData
+        : undefined,
     meta: { persist: true, usesPoint: true },
   });
 }

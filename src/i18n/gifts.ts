@@ -45,7 +45,7 @@ export const giftText = {
   received: {
     code: 'Gift code',
     qrLabel: 'QR code of the gift',
-    useBy: (date: string) => `Use by ${date}. Bring your photo ID.`,
+    useBy: (time: string) => `Use by ${time}. Bring your photo ID.`,
     collectAt: (storeCount: number) =>
       storeCount === 1 ? 'Collect at this store' : `Collect at any of ${storeCount} stores`,
     showStores: (storeCount: number) => `Show ${formatCount(storeCount, 'more store')}`,
@@ -82,7 +82,7 @@ export const giftText = {
       declined: 'Gift declined',
       expired: 'Gift expired',
     } satisfies Record<GiftState, string>,
-    open: (name: string, date: string) => `${name} has until ${date} to collect it.`,
+    open: (name: string, time: string) => `${name} has until ${time} to collect it.`,
     refunded: (amount: string) => `${amount} is back in your wallet.`,
     refundDue: (amount: string) => `${amount} is on its way back to your wallet.`,
     smsSent: (phone: string) => `SMS sent to ${phone}`,
@@ -121,9 +121,7 @@ export const sendGiftText = {
 
   drink: {
     title: 'Pick a drink',
-    search: 'Search drinks',
     fromStore: (storeName: string) => `From ${storeName}`,
-    fromPrice: 'from',
     closeMatches: 'No exact match. These are the closest.',
     noneTitle: 'No drink matches',
     noneMessage: 'Try another name or kind of drink.',

@@ -41,6 +41,7 @@ function FilledCart({ cart, changes, refreshCart }: FilledCartProps) {
         amountPaise={totalPaise}
         label={cartText.pay(formatRupees(totalPaise))}
         onPay={checkout.startConfirmation}
+        onTopUp={checkout.clearErrors}
         isBusy={checkout.isRequestingCode || checkout.isPaying}
         disabledReason={isRefused ? getErrorText(deadline.error) : undefined}
       />

@@ -1,53 +1,18 @@
-import { router } from 'expo-router';
-import Gift from 'lucide-react-native/icons/gift';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ProductAvailability } from '@/api/schema';
 import { computePricePer100MlPaise } from '@/core/catalogue';
-import { useSavedProducts } from '@/hooks/useSaved';
 import { drinkText } from '@/i18n/browse';
 import { commonText } from '@/i18n/common';
 import { formatVolume } from '@/i18n/format';
 import { Bottle, useGenreColor } from '@/ui/components/Bottle';
-import { IconButton } from '@/ui/components/IconButton';
 import { Column, Row } from '@/ui/components/Layout';
 import { PressableSurface } from '@/ui/components/PressableSurface';
-import { SaveButton } from '@/ui/components/SaveButton';
-import { BackButton } from '@/ui/components/ScreenHeader';
 import { Typography } from '@/ui/components/Typography';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
 import { useIsLargeText, useTheme } from '@/ui/theme/useTheme';
 
 const BOTTLE_HEIGHT = 156;
-
-export function DrinkTopBar({ product }: { product: ProductAvailability }) {
-  const { productId } = product;
-  const insets = useSafeAreaInsets();
-  const backgroundColor = useGenreColor(product.genre);
-  const savedProducts = useSavedProducts().data ?? [];
-  return (
-    <Row padding="xs" style={{ backgroundColor, paddingTop: insets.top + SPACING.xs }}>
-      <Row grow>
-        <BackButton />
-      </Row>
-      <SaveButton
-        key={productId}
-        kind="products"
-        id={productId}
-        name={product.name}
-        isSaved={savedProducts.some((saved) => saved.productId === productId)}
-      />
-      {product.storeCount > 0 && (
-        <IconButton
-          icon={Gift}
-          label={drinkText.gift}
-          onPress={() => router.push(`/gift/new?productId=${productId}`)}
-        />
-      )}
-    </Row>
-  );
-}
 
 interface DrinkHeroProps {
   product: ProductAvailability;

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import type { ProductDetail } from '@/api/schema';
 import { flattenPages } from '@/hooks/pagination';
+import { useArea } from '@/hooks/useAreas';
 import { useProduct, useProductStores, type ProductStoreSort } from '@/hooks/useProduct';
 import { useUserPoint } from '@/hooks/useUserPoint';
 import { browseText, drinkText } from '@/i18n/browse';
@@ -14,7 +15,8 @@ import { getVisibleData, QueryFallback } from '@/ui/components/QueryView';
 import { Screen, ScrollContent } from '@/ui/components/Screen';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
 import { ShoppingScreen } from '@/ui/components/ShoppingScreen';
-import { DrinkHero, DrinkTopBar } from '@/ui/drink/DrinkHero';
+import { DrinkHero } from '@/ui/drink/DrinkHero';
+import { DrinkTopBar } from '@/ui/drink/DrinkTopBar';
 import { PriceMap } from '@/ui/drink/PriceMap';
 import { StorePriceRow } from '@/ui/drink/StorePriceRow';
 
@@ -41,7 +43,7 @@ function LoadedDrink({ drink }: { drink: ProductDetail }) {
   const [selectedId, setSelectedId] = useState(drink.productId);
   const [sort, setSort] = useState<ProductStoreSort>('distance');
   const product = drink.sizes.find((size) => size.productId === selectedId) ?? drink;
-  const stores = useProductStores(product.productId, sort);
+  const stores = useProductStores(product.productId, useArea().id, sort);
   const firstStores = getVisibleData(stores)?.pages[0]?.items ?? [];
 
   return (

@@ -25,8 +25,8 @@ import { QueryList } from '@/ui/components/QueryList';
 import { Screen } from '@/ui/components/Screen';
 import { SegmentedControl } from '@/ui/components/SegmentedControl';
 import { Typography } from '@/ui/components/Typography';
+import { getRecipientLabel } from '@/ui/gifts/getRecipientLabel';
 import { BottleArch } from '@/ui/gifts/GiftCard';
-import { getRecipientLabel } from '@/ui/gifts/SentGiftView';
 import { useIsLargeText } from '@/ui/theme/useTheme';
 
 const text = giftText.list;

@@ -8,7 +8,7 @@ import { useWindowDimensions } from 'react-native';
 
 import type { GiftState } from '@/core/gifts';
 import { useDeclineGift, useMarkGiftSeen, type ReceivedGiftData } from '@/hooks/useGifts';
-import { formatDate } from '@/i18n/format';
+import { formatDate, formatDateTime } from '@/i18n/format';
 import { giftText } from '@/i18n/gifts';
 import { usePrompts } from '@/providers/PromptsContext';
 import { Button } from '@/ui/components/Button';
@@ -53,7 +53,7 @@ function GiftCodeCard({ code, expiresAt }: { code: string; expiresAt: string }) 
           </Typography>
           <CodePlate code={code} />
           <Typography variant="detail" color="textSecondary" align={isStacked ? 'center' : 'auto'}>
-            {text.useBy(formatDate(expiresAt))}
+            {text.useBy(formatDateTime(expiresAt))}
           </Typography>
         </Column>
       </Container>

@@ -11,7 +11,7 @@ import type { SentGift } from '@/api/schema';
 import type { GiftState } from '@/core/gifts';
 import { formatRupees } from '@/core/money';
 import { formatPhone } from '@/core/phone';
-import { formatDate } from '@/i18n/format';
+import { formatDateTime } from '@/i18n/format';
 import { giftText } from '@/i18n/gifts';
 import { usePrompts } from '@/providers/PromptsContext';
 import { useAdapters } from '@/providers/ServicesProvider';
@@ -24,6 +24,7 @@ import { Notice } from '@/ui/components/Notice';
 import { SummaryLine } from '@/ui/components/SummaryLine';
 import { TONES } from '@/ui/components/tones';
 import { Typography } from '@/ui/components/Typography';
+import { getRecipientLabel } from '@/ui/gifts/getRecipientLabel';
 import { GiftCard } from '@/ui/gifts/GiftCard';
 import { GiftTimeline } from '@/ui/gifts/GiftTimeline';
 
@@ -36,12 +37,8 @@ const STATE_APPEARANCES = {
 
 const text = giftText.sent;
 
-export function getRecipientLabel(gift: Pick<SentGift, 'recipientName' | 'recipientPhone'>) {
-  return gift.recipientName || formatPhone(gift.recipientPhone);
-}
-
 function describeState(gift: SentGift, state: GiftState): string {
-  if (state === 'open') return text.open(getRecipientLabel(gift), formatDate(gift.expiresAt));
+  if (state === 'open') return text.open(getRecipientLabel(gift), formatDateTime(gift.expiresAt));
   if (state === 'redeemed') return giftText.collectedAt(gift.redeemedStoreName);
   const formatRefund = gift.status === 'Refunded' ? text.refunded : text.refundDue;
   return formatRefund(formatRupees(gift.pricePaise));

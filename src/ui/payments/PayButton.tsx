@@ -15,6 +15,8 @@ interface PayButtonProps {
   amountPaise: number;
   label: string;
   onPay: () => void;
+  /** Called when a top-up starts, to clear an error that names the old balance. */
+  onTopUp: () => void;
   isBusy?: boolean;
   /** A reason of the screen's own not to pay. */
   disabledReason?: string;
@@ -36,6 +38,7 @@ export function PayButton({ amountPaise, label, onPay, isBusy, ...props }: PayBu
 
   function openSheet(topUpPaise: number): void {
     Keyboard.dismiss();
+    props.onTopUp();
     setSheetAmountPaise(topUpPaise);
   }
 

@@ -67,6 +67,7 @@ function PaymentForm({ qrText, store }: { qrText: string; store: PayeeStore }) {
         amountPaise={typedPaise}
         label={text.pay(typedPaise ? formatRupees(typedPaise) : undefined)}
         onPay={submitForm}
+        onTopUp={payment.reset}
         isBusy={payment.isPending || payment.isSuccess}
       />
     </>

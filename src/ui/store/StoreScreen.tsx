@@ -13,9 +13,11 @@ import { getVisibleData, QueryFallback } from '@/ui/components/QueryView';
 import { Screen, ScrollContent } from '@/ui/components/Screen';
 import { ShoppingScreen } from '@/ui/components/ShoppingScreen';
 import { CatalogueChips, CatalogueSearchBar } from '@/ui/store/CatalogueFilters';
-import { CatalogueRow, EmptyCatalogue } from '@/ui/store/CatalogueRow';
+import { CatalogueRow } from '@/ui/store/CatalogueRow';
+import { EmptyCatalogue } from '@/ui/store/EmptyCatalogue';
 import { StoreIntroduction } from '@/ui/store/StoreIntroduction';
-import { STORE_MAP_HEIGHT, StoreLocationMap, StoreTopBar } from '@/ui/store/StoreTopBar';
+import { STORE_MAP_HEIGHT, StoreLocationMap } from '@/ui/store/StoreLocationMap';
+import { StoreTopBar } from '@/ui/store/StoreTopBar';
 
 /** From here on, the map is too far under the top bar to carry its buttons. */
 const SOLID_BAR_OFFSET = STORE_MAP_HEIGHT / 2;

@@ -1,39 +1,16 @@
-import { router } from 'expo-router';
-import Gift from 'lucide-react-native/icons/gift';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { StoreDetail } from '@/api/schema';
 import { useSavedStores } from '@/hooks/useSaved';
-import { useUserPoint } from '@/hooks/useUserPoint';
-import { homeText, storeText } from '@/i18n/browse';
-import { IconButton } from '@/ui/components/IconButton';
+import { storeText } from '@/i18n/browse';
 import { Row } from '@/ui/components/Layout';
-import { MapPanel } from '@/ui/components/MapPanel';
-import { MapPin } from '@/ui/components/MapPin';
 import { SaveButton } from '@/ui/components/SaveButton';
 import { BackButton } from '@/ui/components/ScreenHeader';
 import { Typography } from '@/ui/components/Typography';
+import { GiftButton } from '@/ui/payments/GiftButton';
 import { SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
-
-export const STORE_MAP_HEIGHT = 164;
-const STREET_ZOOM = 15;
-
-/** Starts under the status bar. */
-export function StoreLocationMap({ store }: { store: StoreDetail }) {
-  const { id, lat, lng } = store;
-  const insets = useSafeAreaInsets();
-  const pin = <MapPin label={homeText.storePin(store.name)} isHighlighted />;
-  return (
-    <MapPanel
-      viewport={{ lat, lng, zoom: STREET_ZOOM }}
-      markers={[{ id, lat, lng, element: pin }]}
-      userPoint={useUserPoint()}
-      style={{ height: STORE_MAP_HEIGHT + insets.top }}
-    />
-  );
-}
 
 interface StoreTopBarProps {
   store: StoreDetail;
@@ -74,12 +51,7 @@ export function StoreTopBar({ store, offersGift, isSolid }: StoreTopBarProps) {
         variant={variant}
       />
       {offersGift && (
-        <IconButton
-          icon={Gift}
-          variant={variant}
-          label={storeText.gift}
-          onPress={() => router.push(`/gift/new?storeId=${store.id}`)}
-        />
+        <GiftButton variant={variant} label={storeText.gift} params={{ storeId: store.id }} />
       )}
     </Row>
   );

@@ -8,6 +8,7 @@ import { launchSignedIn } from '@/testing/renderApp';
 
 import type { DeviceState } from '../../../../dev/adapters/device';
 import { createPage, createTimestamp, RUM, STORE } from '../../../../dev/fake-server/fixtures';
+import { createCountedPage } from '../../../../dev/fake-server/routes/discovery';
 import {
   GIFT_QUOTE,
   RECEIVED_GIFT,
@@ -94,6 +95,14 @@ describe('a received gift', () => {
     await launchSignedIn(createRecipientPhone({ ofAge: false, code: null }), GIFT_URL);
 
     expect(await screen.findByText('The legal age in Chennai is 21')).toBeOnTheScreen();
+  });
+
+  it('gives the time of day at which it expires', async () => {
+    const expiresAt = '2099-02-09T10:15:00+05:30';
+
+    await launchSignedIn(createRecipientPhone({ expiresAt }), GIFT_URL);
+
+    expect(await screen.findByText(/Use by 9 Feb 2099, 10:15 am/)).toBeOnTheScreen();
   });
 
   it('hides the code once expiresAt has passed', async () => {
@@ -197,6 +206,22 @@ describe('sending a gift', () => {
     await pressButton('Choose another drink');
 
     expect(await screen.findByText('Kingfisher Strong')).toBeOnTheScreen();
+  });
+
+  it('lists the stores of the area that the sender chooses', async () => {
+    const phone = createSenderPhone();
+    phone.server.handle('get', '/products/{productId}/stores', ({ query }) =>
+      createCountedPage([
+        { ...STORE, name: `Store in ${query.get('areaId')}`, pricePaise: RUM.pricePaise },
+      ]),
+    );
+    await launchSignedIn(phone, `/gift/new?productId=${RUM.productId}`);
+    await screen.findByText('Store in chennai');
+
+    await pressButton(/Your friend is in Chennai/);
+    await pressButton(/Chandigarh/);
+
+    expect(await screen.findByText('Store in chandigarh')).toBeOnTheScreen();
   });
 
   it('disables paying while offline', async () => {

@@ -19,6 +19,7 @@ import { ListRow } from '@/ui/components/ListRow';
 import { ErrorNotice, Notice } from '@/ui/components/Notice';
 import { getVisibleData, type QueryState } from '@/ui/components/QueryView';
 import { ScrollContent } from '@/ui/components/Screen';
+import { getRecipientLabel } from '@/ui/gifts/getRecipientLabel';
 import { GiftCard } from '@/ui/gifts/GiftCard';
 import { QuoteFallback } from '@/ui/gifts/send/QuoteFallback';
 import { StepLayout, StepTitle, type StepProps } from '@/ui/gifts/send/StepLayout';
@@ -95,7 +96,8 @@ export function ReviewStep({ draft, steps, quoteQuery, recipient, onSent }: Revi
           <PayButton
             amountPaise={quote.pricePaise}
             label={text.pay(formatRupees(quote.pricePaise))}
-            isBusy={payment.isPending || quoteQuery.isFetching}
+            onTopUp={payment.reset}
+            isBusy={payment.isPending || payment.isSuccess || quoteQuery.isFetching}
             onPay={() => sendGift(quote)}
           />
         </>
@@ -111,7 +113,7 @@ export function ReviewStep({ draft, steps, quoteQuery, recipient, onSent }: Revi
         <RowCard>
           <ListRow
             leading={<IconCircle icon={UserRound} />}
-            title={giftText.list.to(recipient.recipientName || phone)}
+            title={giftText.list.to(getRecipientLabel(recipient))}
             subtitle={recipient.recipientName ? phone : null}
             onPress={payment.isPending ? undefined : () => steps.goTo('recipient')}
           />

@@ -20,8 +20,8 @@ export function SendGiftScreen(entry: GiftEntry) {
   useDiscardConfirmation(draft.hasTypedInput && steps.index === 0);
 
   const stepProps = { draft, steps };
-  if (steps.current === 'drink') return <DrinkStep {...stepProps} />;
-  if (steps.current === 'store') return <StoreStep {...stepProps} />;
+  if (steps.current === 'drink' || !productId) return <DrinkStep {...stepProps} />;
+  if (steps.current === 'store') return <StoreStep {...stepProps} productId={productId} />;
   if (steps.current === 'recipient' || !recipient) return <RecipientStep {...stepProps} />;
   if (steps.current === 'message') {
     return <MessageStep {...stepProps} product={quoteQuery.data?.product} />;

@@ -1,8 +1,8 @@
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 
-import { formatRupees } from '@/core/money';
 import { flattenPages } from '@/hooks/pagination';
-import { useGiftQuote, useGiftStores } from '@/hooks/useGifts';
+import { useGiftQuote } from '@/hooks/useGifts';
+import { useProductStores } from '@/hooks/useProduct';
 import { sendGiftText } from '@/i18n/gifts';
 import { Badge } from '@/ui/components/Badge';
 import { RowCard } from '@/ui/components/Card';
@@ -12,17 +12,16 @@ import { ProductRow } from '@/ui/components/ProductRow';
 import { QueryList } from '@/ui/components/QueryList';
 import { getVisibleData } from '@/ui/components/QueryView';
 import { ScrollContent } from '@/ui/components/Screen';
-import { Typography } from '@/ui/components/Typography';
 import { AreaChoice } from '@/ui/gifts/send/AreaChoice';
+import { CaptionedPrice } from '@/ui/gifts/send/CaptionedPrice';
 import { QuoteFallback } from '@/ui/gifts/send/QuoteFallback';
 import { StepLayout, StepTitle, type StepProps } from '@/ui/gifts/send/StepLayout';
 
 const text = sendGiftText.store;
 
-export function StoreStep({ draft, steps }: StepProps) {
-  const choice = { productId: draft.productId, areaId: draft.area.id };
-  const quoteQuery = useGiftQuote(choice);
-  const stores = useGiftStores(choice);
+export function StoreStep({ draft, steps, productId }: StepProps & { productId: string }) {
+  const quoteQuery = useGiftQuote({ productId, areaId: draft.area.id });
+  const stores = useProductStores(productId, draft.area.id, 'distance');
   const quote = getVisibleData(quoteQuery);
 
   function selectStore(storeId: string | undefined): void {
@@ -62,12 +61,7 @@ export function StoreStep({ draft, steps }: StepProps) {
               <ProductRow
                 product={quote.product}
                 trailing={
-                  <>
-                    <Typography variant="caption" color="textSecondary">
-                      {text.highestPrice}
-                    </Typography>
-                    <Typography variant="amount">{formatRupees(quote.pricePaise)}</Typography>
-                  </>
+                  <CaptionedPrice caption={text.highestPrice} pricePaise={quote.pricePaise} />
                 }
               />
               <ListRow

@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
-export type GiftStep = 'drink' | 'store' | 'recipient' | 'message' | 'review';
+type GiftStep = 'drink' | 'store' | 'recipient' | 'message' | 'review';
 
 export type GiftSteps = ReturnType<typeof useGiftSteps>;
 

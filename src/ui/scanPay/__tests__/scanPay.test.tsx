@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createTestPhone, type TestPhone } from '@/testing/createTestPhone';
 import { fillField, pressButton } from '@/testing/interactions';
 import { launchSignedIn } from '@/testing/renderApp';
 
 import { createTimestamp, CUSTOMER, STORE } from '../../../../dev/fake-server/fixtures';
-import { RECEIPT, STORE_QR_TEXT } from '../../../../dev/fake-server/routes/wallet';
+import { RECEIPT, STORE_QR_TEXT, WALLET } from '../../../../dev/fake-server/routes/wallet';
 
 function createScanningPhone() {
   return createTestPhone(CUSTOMER, { cameraPermission: 'granted', qrText: STORE_QR_TEXT });
@@ -67,6 +68,39 @@ it('says that no money was taken when the server refuses', async () => {
   await pressButton('Confirm and pay');
 
   expect(await screen.findByText(/no longer in use.*No money was taken/)).toBeOnTheScreen();
+});
+
+it('clears a refusal for a short balance when the top-up starts', async () => {
+  const phone = createScanningPhone();
+  phone.server.refuse('post', '/scanpay', 402, 'insufficient_balance', { amountPaise: 32_000 });
+  await enterAmount(phone, '320');
+  await pressButton('Pay ₹320');
+  phone.server.handle('get', '/wallet', () => ({ ...WALLET, balancePaise: 0 }));
+  await pressButton('Confirm and pay');
+  await screen.findByText(/₹320 short/);
+
+  await pressButton('Top up ₹320 and continue');
+
+  await screen.findByLabelText('Amount to add');
+  expect(screen.queryByText(/₹320 short/)).toBeNull();
+});
+
+it('opens the receipt of a recovered payment without asking to discard the amount', async () => {
+  const phone = createScanningPhone();
+  phone.server.refuse('post', '/scanpay', 500, 'internal_error');
+  phone.server.refuse('post', '/payment-attempts/settle', 500, 'internal_error');
+  await launchSignedIn(phone, '/wallet');
+  await screen.findByText('₹2,340');
+  await act(async () => router.push({ pathname: '/pay', params: { qrText: STORE_QR_TEXT } }));
+  await fillField('Amount', '320');
+  await pressButton('Pay ₹320');
+  await pressButton('Confirm and pay');
+  await screen.findByText(/Don’t pay again/);
+
+  phone.server.handle('post', '/payment-attempts/settle', () => ({ resourceId: RECEIPT.id }));
+
+  await screen.findByText('4F 2K');
+  expect(screen.queryByText('Discard what you entered?')).toBeNull();
 });
 
 it('says so when the caps make an amount unpayable', async () => {

@@ -88,6 +88,25 @@ it('lists prices without cart or gift at a store that is not affiliated', async 
   expect(screen.queryByRole('button', { name: /^Add|gift/ })).not.toBeOnTheScreen();
 });
 
+it('gives the reason instead of starting a gift offline', async () => {
+  const phone = createTestPhone();
+  await launchSignedIn(phone, STORE_URL);
+  await screen.findByText(RUM.name);
+  await act(async () => phone.device.setState({ network: 'offline' }));
+
+  await pressButton('Send a gift from this store');
+
+  expect(await screen.findByText('You’re offline. Connect to pay.')).toBeOnTheScreen();
+});
+
+it('starts a gift from the store', async () => {
+  await launchSignedIn(createTestPhone(), STORE_URL);
+
+  await pressButton('Send a gift from this store');
+
+  expect(await screen.findByText(`From ${STORE.name}`)).toBeOnTheScreen();
+});
+
 it('takes no orders in an area that is off', async () => {
   const phone = createTestPhone();
   phone.server.handle('get', '/stores/{storeId}', () => ({
