@@ -18,6 +18,7 @@ interface Partition {
 const CATALOGUES: Partition = { maxBytes: 2_200_000, maxEntryCount: 50 };
 const CODES: Partition = { maxBytes: 600_000, maxEntryCount: 200 };
 const HOME: Partition = { maxBytes: 1_000_000, maxEntryCount: 30 };
+const SEARCHES: Partition = { maxBytes: 200_000, maxEntryCount: 30 };
 const OTHER_QUERIES: Partition = { maxBytes: 500_000, maxEntryCount: 150 };
 
 /** By the first element of a query key. */
@@ -25,6 +26,7 @@ const PARTITIONS: Record<string, Partition> = {
   catalogue: CATALOGUES,
   orders: CODES,
   gifts: CODES,
+  search: SEARCHES,
   areas: HOME,
   stores: HOME,
   'store-pins': HOME,

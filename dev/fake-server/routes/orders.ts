@@ -66,7 +66,8 @@ export function registerOrdersRoutes(server: FakeServer, initialOrders: OrderDet
       return createProblemResponse(400, 'code_wrong', { remainingAttempts: 2 });
     }
     orders.set(PAID_ORDER.id, PAID_ORDER);
-    return PAID_ORDER;
+    // Only an order's detail has its store.
+    return { ...PAID_ORDER, store: undefined };
   });
   server.handle('post', '/orders/{orderId}/cancel', () => {
     const order = createClosedOrder('Cancelled');

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/core/calendar';
 import { createServices, type Services } from '@/services/createServices';
 import { SIGNED_IN_USER } from '@/services/session';
 import { createMemoryStorage, createTestPhone } from '@/testing/createTestPhone';
@@ -6,7 +7,6 @@ import { createId, CUSTOMER, RUM, STAFF } from '../../../dev/fake-server/fixture
 
 const ANDROID_MAX_ROW_BYTES = 2_000_000;
 const ANDROID_MAX_TOTAL_BYTES = 6_000_000;
-const DAY_MS = 24 * 60 * 60_000;
 const ORDERS_KEY = ['orders', 'open'];
 const ORDERS_STORAGE_KEY = 'cache-["orders","open"]';
 const CATALOGUE = Array.from({ length: 2_000 }, (_, index) => ({

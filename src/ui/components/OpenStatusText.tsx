@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/core/calendar';
 import { getOpenStatus, type OpenInterval } from '@/core/openStatus';
 import { useNow } from '@/hooks/useNow';
 import { commonText } from '@/i18n/common';
@@ -6,7 +7,6 @@ import { Typography } from '@/ui/components/Typography';
 import type { ColorName } from '@/ui/theme/tokens';
 
 const CLOSING_SOON_MS = 45 * 60_000;
-const DAY_MS = 24 * 60 * 60_000;
 
 const text = commonText.openStatus;
 

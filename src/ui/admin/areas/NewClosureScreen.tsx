@@ -5,7 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { AddedClosure, AdminAreaView, ClosureRequest } from '@/api/schema';
-import { createIndiaTimestamp, getIndiaTime } from '@/core/calendar';
+import { DAY_MS, createIndiaTimestamp, getIndiaTime } from '@/core/calendar';
 import { useAddClosure } from '@/hooks/admin/useAdminAreas';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { areaText as text } from '@/i18n/admin/areas';
@@ -31,8 +31,6 @@ const closureSchema = z
     path: ['endsAt'],
     message: text.endBeforeStart,
   });
-
-const DAY_MS = 24 * 60 * 60_000;
 
 /** All of tomorrow, since most closures are one dry day. */
 function createDefaultClosure(): ClosureRequest {
