@@ -21,6 +21,7 @@ import { Sheet } from '@/ui/components/Sheet';
 import { Typography } from '@/ui/components/Typography';
 import { createRequiredTextSchema } from '@/ui/forms/fieldSchemas';
 import { FormField } from '@/ui/forms/FormField';
+import { useIsLargeText } from '@/ui/theme/useTheme';
 
 const MAX_NAME_LENGTH = 60;
 const nameSchema = z.object({ name: createRequiredTextSchema(MAX_NAME_LENGTH) });
@@ -66,13 +67,16 @@ function NameSheet({ initialName, onClose }: { initialName: string; onClose: () 
 
 export function ProfileCard() {
   const { name, phone } = useUser();
+  const isLargeText = useIsLargeText();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
       <PressableSurface accessibilityHint={text.editName} onPress={() => setIsEditing(true)}>
         <Card>
-          <Row gap="md">
-            <IconCircle icon={UserRound} size={48} color="onPrimary" background="primary" />
+          <Row gap={isLargeText ? 'sm' : 'md'}>
+            {!isLargeText && (
+              <IconCircle icon={UserRound} size={48} color="onPrimary" background="primary" />
+            )}
             <Column grow>
               <Typography variant="label">{name ?? text.addName}</Typography>
               <Typography variant="amountLight" color="textSecondary">

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Column, Row } from '@/ui/components/Layout';
 import { Typography } from '@/ui/components/Typography';
+import { TOUCH_TARGET } from '@/ui/theme/tokens';
 
 interface PageTitleProps {
   title: string;
@@ -12,7 +13,7 @@ interface PageTitleProps {
 /** The large title of a tab, which scrolls with its content. */
 export function PageTitle({ title, overline, actions }: PageTitleProps) {
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={{ minHeight: TOUCH_TARGET }}>
       <Column grow>
         {overline ? (
           <Typography variant="detail" color="textSecondary" numberOfLines={2}>

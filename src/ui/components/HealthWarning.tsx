@@ -7,7 +7,7 @@ export function HealthWarning() {
       variant="caption"
       color="textSecondary"
       align="center"
-      style={{ maxWidth: 290, alignSelf: 'center' }}
+      style={{ maxWidth: 280, alignSelf: 'center' }}
     >
       {commonText.healthWarning}
     </Typography>

@@ -135,6 +135,7 @@ const styles = StyleSheet.create({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: SPACING.md,
     padding: SPACING.xl,
     pointerEvents: 'box-none',
   },
@@ -145,6 +146,7 @@ const styles = StyleSheet.create({
   },
   target: {
     width: 220,
+    maxWidth: '100%',
     height: 220,
     flexShrink: 1,
     borderWidth: 3,

@@ -2,7 +2,7 @@ import { Row } from '@/ui/components/Layout';
 import { PressableSurface } from '@/ui/components/PressableSurface';
 import { Typography } from '@/ui/components/Typography';
 import { RADIUS, SPACING } from '@/ui/theme/tokens';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useIsLargeText, useTheme } from '@/ui/theme/useTheme';
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -16,12 +16,14 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const { colors, isDark } = useTheme();
+  const isLargeText = useIsLargeText();
   const trackColor = isDark ? colors.surface : colors.border;
   const selectedColor = isDark ? colors.border : colors.surface;
   return (
     <Row
       role="tablist"
       align="stretch"
+      wrap={isLargeText}
       style={{ backgroundColor: trackColor, borderRadius: RADIUS.card }}
     >
       {options.map((option) => {
@@ -33,7 +35,9 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={{
-              flex: 1,
+              flexGrow: 1,
+              // Equal widths would break a long label mid-word with large text.
+              flexBasis: isLargeText ? 'auto' : 0,
               padding: SPACING.xs,
               borderRadius: RADIUS.card,
               borderWidth: 3,

@@ -94,7 +94,10 @@ export function Sheet({ title, onClose, isBusy, hasUnsavedInput, children }: She
       topInset={insets.top + SPACING.lg}
       keyboardBlurBehavior="restore"
       accessible={false}
-      backgroundStyle={{ backgroundColor: colors.background, borderRadius: RADIUS.sheet }}
+      backgroundStyle={[
+        styles.background,
+        { backgroundColor: colors.background, borderColor: colors.border },
+      ]}
       handleIndicatorStyle={{ backgroundColor: colors.borderStrong, width: 36 }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -125,4 +128,12 @@ export function Sheet({ title, onClose, isBusy, hasUnsavedInput, children }: She
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  // In the dark theme the backdrop alone does not show the sheet's edge.
+  background: {
+    borderRadius: RADIUS.sheet,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+  },
 });

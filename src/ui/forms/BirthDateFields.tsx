@@ -36,7 +36,7 @@ export function BirthDateFields({ form }: { form: BirthDateForm }) {
     <Column gap="xs">
       <Row gap="sm">
         {PARTS.map(({ name, nextName, ...fieldProps }) => (
-          <Column key={name} style={{ flex: fieldProps.placeholder.length + 1 }}>
+          <Column key={name} style={{ flex: fieldProps.placeholder.length + 3 }}>
             <FormField
               {...fieldProps}
               control={form.control}

@@ -34,7 +34,7 @@ export function CalendarSheet({ value, minDate, maxDate, onSelect, onClose }: Ca
   );
   return (
     <Sheet title={text.chooseDay} onClose={onClose}>
-      <Row justify="space-between">
+      <Row gap="xs" justify="space-between">
         <IconButton
           icon={ChevronLeft}
           variant="outlined"
@@ -42,7 +42,7 @@ export function CalendarSheet({ value, minDate, maxDate, onSelect, onClose }: Ca
           isDisabled={month <= minDate.slice(0, 7)}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <Typography variant="heading" aria-live="polite">
+        <Typography variant="heading" align="center" aria-live="polite">
           {formatMonthTitle(month)}
         </Typography>
         <IconButton

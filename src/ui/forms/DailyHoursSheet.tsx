@@ -13,6 +13,7 @@ import { Sheet } from '@/ui/components/Sheet';
 import { SwitchRow } from '@/ui/components/SwitchRow';
 import { Typography } from '@/ui/components/Typography';
 import { TimeField } from '@/ui/forms/TimeField';
+import { useIsLargeText } from '@/ui/theme/useTheme';
 
 export const DEFAULT_PERIOD: DailyPeriod = { opens: '10:00', closes: '22:00' };
 const EVENING_PERIOD: DailyPeriod = { opens: '17:00', closes: '22:00' };
@@ -25,11 +26,12 @@ interface PeriodFieldsProps {
 }
 
 function PeriodFields({ period, onChange, onRemove }: PeriodFieldsProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="xs">
-      <Row gap="sm" align="flex-end">
+      <Row gap="sm" align="flex-end" wrap={isLargeText}>
         {(['opens', 'closes'] as const).map((field) => (
-          <Column key={field} gap="xs" grow>
+          <Column key={field} gap="xs" style={isLargeText ? { width: '100%' } : { flex: 1 }}>
             <GroupLabel>{text[field]}</GroupLabel>
             <TimeField
               label={text[field]}

@@ -65,7 +65,7 @@ function ProductChecklist({ items, value, onChange }: ProductChecklistProps) {
             <ProductRow
               product={product}
               isCompact
-              trailing={
+              accessory={
                 <Icon
                   icon={isChecked ? SquareCheck : Square}
                   size={26}

@@ -22,6 +22,8 @@ import { Typography } from '@/ui/components/Typography';
 import { BirthDateFields, birthDateSchema, EMPTY_BIRTH_DATE } from '@/ui/forms/BirthDateFields';
 import { LocationStep } from '@/ui/onboarding/LocationStep';
 import { WelcomeHero } from '@/ui/onboarding/WelcomeHero';
+import { SPACING } from '@/ui/theme/tokens';
+import { useIsLargeText } from '@/ui/theme/useTheme';
 
 const text = onboardingText.birthDate;
 
@@ -30,6 +32,7 @@ function BirthDateStep({ area }: { area: SelectedArea }) {
   const [, setAgeBlock] = useAgeBlock();
   const [, setConfirmedDob] = useStoredValue(CONFIRMED_DOB);
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const form = useForm({ resolver: zodResolver(birthDateSchema), defaultValues: EMPTY_BIRTH_DATE });
 
   async function submitDate({ dob }: { dob: string }): Promise<void> {
@@ -46,7 +49,7 @@ function BirthDateStep({ area }: { area: SelectedArea }) {
     <Column gap="md">
       <Column>
         <Typography variant="heading">{text.title}</Typography>
-        <Row justify="space-between">
+        <Row justify="space-between" wrap={isLargeText}>
           <Typography variant="detail" color="textSecondary">
             {onboardingText.ageRequirement(area.minAge, area.name)}
           </Typography>
@@ -55,7 +58,7 @@ function BirthDateStep({ area }: { area: SelectedArea }) {
             isCompact
             label={text.changeArea}
             onPress={() => router.push('/areas')}
-            style={{ marginEnd: -12 }}
+            style={isLargeText ? { marginStart: -SPACING.md } : { marginEnd: -SPACING.md }}
           />
         </Row>
         <BirthDateFields form={form} />

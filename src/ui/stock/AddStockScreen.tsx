@@ -40,7 +40,7 @@ export function AddStockScreen() {
             product={product}
             detail={commonText.genres[product.genre]}
             isCompact
-            trailing={<Icon icon={CirclePlus} size={26} color="primary" />}
+            accessory={<Icon icon={CirclePlus} size={26} color="primary" />}
             onPress={() => setChosenProduct(product)}
           />
         )}

@@ -12,7 +12,8 @@ import { storeSettingsText } from '@/i18n/storeSettings';
 import { useConsoleStoreId } from '@/providers/ConsoleStoreContext';
 import { usePrompts } from '@/providers/PromptsContext';
 import { Button } from '@/ui/components/Button';
-import { Chip, ChipScroller } from '@/ui/components/Chip';
+import { Chip } from '@/ui/components/Chip';
+import { Row } from '@/ui/components/Layout';
 import { ErrorNotice, Notice } from '@/ui/components/Notice';
 import { Screen, ScrollContent } from '@/ui/components/Screen';
 import { navigateBack } from '@/ui/components/ScreenHeader';
@@ -87,7 +88,7 @@ function PauseForm({ settings }: { settings: StoreSettings }) {
     <Screen title={text.title} footer={footer}>
       <ScrollContent>
         <Typography color="textSecondary">{text.explanation}</Typography>
-        <ChipScroller>
+        <Row gap="sm" wrap style={{ rowGap: 0 }}>
           {PRESET_HOUR_COUNTS.map((hourCount) => (
             <Chip
               key={hourCount}
@@ -96,7 +97,7 @@ function PauseForm({ settings }: { settings: StoreSettings }) {
               onPress={() => endField.onChange(computePauseEnd(openedAt, hourCount))}
             />
           ))}
-        </ChipScroller>
+        </Row>
         <DateTimeField
           label={text.endsAt}
           value={endField.value}

@@ -1,28 +1,13 @@
 import { router } from 'expo-router';
-import Gift from 'lucide-react-native/icons/gift';
-import Landmark from 'lucide-react-native/icons/landmark';
-import Plus from 'lucide-react-native/icons/plus';
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import type { TransactionType, WalletTransactionView } from '@/api/schema';
 import { formatRupees, formatSignedRupees } from '@/core/money';
 import { formatTime, joinDetails } from '@/i18n/format';
 import { walletText as text } from '@/i18n/wallet';
 import { Badge } from '@/ui/components/Badge';
-import { IconCircle, type IconComponent } from '@/ui/components/Icon';
 import { ListRow } from '@/ui/components/ListRow';
+import { TransactionIcon } from '@/ui/components/TransactionIcon';
 import { Typography } from '@/ui/components/Typography';
-
-const ICONS: Record<TransactionType, IconComponent> = {
-  topup: Plus,
-  order: ShoppingBag,
-  scanpay: ScanLine,
-  gift: Gift,
-  refund: Undo2,
-  payout: Landmark,
-};
 
 function describeTransaction({ type, status, description }: WalletTransactionView) {
   const typeName = text.transactionTypes[type];
@@ -79,7 +64,7 @@ export function TransactionRow({ transaction, onOpenTopUp }: TransactionRowProps
     <ListRow
       title={title}
       subtitle={joinDetails(detail, formatTime(createdAt))}
-      leading={<IconCircle icon={ICONS[type]} />}
+      leading={<TransactionIcon type={type} />}
       trailing={<TransactionAmount {...transaction} />}
       onPress={pressHandlers[refType]}
     />

@@ -31,7 +31,11 @@ export function QueueCard({ overview }: { overview: AdminOverview }) {
             key={key}
             aria-label={`${label}: ${overview[key]}`}
             onPress={() => router.navigate(route)}
-            style={[styles.tile, { backgroundColor: colors.featureControl }]}
+            style={[
+              styles.tile,
+              isLargeText && styles.wideTile,
+              { backgroundColor: colors.featureControl },
+            ]}
           >
             <Typography variant="amountLarge" color="onFeature" style={styles.count}>
               {overview[key]}
@@ -50,5 +54,11 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   tiles: { flexDirection: 'row' },
   tile: { flexGrow: 1, padding: SPACING.md, borderRadius: RADIUS.control },
+  wideTile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.md,
+  },
   count: { fontSize: 28, lineHeight: 36 },
 });

@@ -12,6 +12,7 @@ import { ListRow } from '@/ui/components/ListRow';
 import { MessageView } from '@/ui/components/MessageView';
 import { QueryList } from '@/ui/components/QueryList';
 import { Screen } from '@/ui/components/Screen';
+import { TransactionIcon } from '@/ui/components/TransactionIcon';
 import { Typography } from '@/ui/components/Typography';
 
 function UserTransactionRow({ transaction }: { transaction: WalletTransactionView }) {
@@ -22,6 +23,7 @@ function UserTransactionRow({ transaction }: { transaction: WalletTransactionVie
     <ListRow
       title={typeName}
       subtitle={joinDetails(description !== typeName && description, formatTime(createdAt))}
+      leading={<TransactionIcon type={type} />}
       trailing={
         <>
           <Typography
