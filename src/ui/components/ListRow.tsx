@@ -12,7 +12,7 @@ import { useIsLargeText } from '@/ui/theme/useTheme';
 const HORIZONTAL_PADDING = SPACING.md + 2;
 // An action that would leave the content less than these widths wraps below it.
 const MIN_WIDTH_WITH_LEADING = 158;
-const MIN_WIDTH_WITHOUT_LEADING = 120;
+const MIN_WIDTH_WITHOUT_LEADING = 125;
 
 export interface ListRowProps {
   title: string;

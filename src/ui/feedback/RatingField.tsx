@@ -18,7 +18,7 @@ export function RatingField({ value, onChange, error }: RatingFieldProps) {
   const description = value === null ? text.ratingPrompt : text.ratingNames[value - 1];
   return (
     <Card>
-      <Row role="radiogroup" aria-label={text.rating} justify="space-evenly">
+      <Row role="radiogroup" aria-label={text.rating} justify="space-evenly" wrap>
         {text.ratingNames.map((name, index) => {
           const rating = index + 1;
           const isFilled = value !== null && rating <= value;
