@@ -33,5 +33,7 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 module.exports = {
   projects: [createPlatformProject('ios'), createPlatformProject('android')],
-  testTimeout: 60_000,
+  // The first test of a file loads the whole app, which is slow while the transform cache is cold.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1GB',
 };

@@ -117,7 +117,8 @@ export function QueryList<Data, Item>({ query, getGroup, ...props }: QueryListPr
           )}
         </Column>
       }
-      onEndReached={loadNextPage}
+      // FlashList reports the end again after each render, which would retry a failure forever.
+      onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
       onEndReachedThreshold={1}
       onRefresh={refreshList}
       refreshing={isRefreshing}

@@ -32,7 +32,7 @@ interface MonthlyLimitSheetProps {
 export function MonthlyLimitSheet({ currentPaise, onClose }: MonthlyLimitSheetProps) {
   const { confirmAction } = usePrompts();
   const change = useSetSpendingLimit();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(limitSchema),
     defaultValues: { limit: currentPaise === null ? '' : formatAmountInput(currentPaise) },
   });
@@ -45,7 +45,12 @@ export function MonthlyLimitSheet({ currentPaise, onClose }: MonthlyLimitSheetPr
   }
 
   return (
-    <Sheet title={text.limitTitle} onClose={onClose} isBusy={change.isPending}>
+    <Sheet
+      title={text.limitTitle}
+      onClose={onClose}
+      isBusy={change.isPending}
+      hasUnsavedInput={formState.isDirty}
+    >
       <AmountField control={control} name="limit" label={text.limitField} hint={text.limitRule} />
       <ErrorNotice error={change.error} />
       <Button

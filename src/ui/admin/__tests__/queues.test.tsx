@@ -173,6 +173,7 @@ describe('feedback and audit log', () => {
     await launchSignedIn(phone, '/admin/audit');
 
     expect(await screen.findByRole('button', { name: /Couldn’t load the rest/ })).toBeOnTheScreen();
+    expect(phone.server.getRequests('get', '/admin/audit-entries')).toHaveLength(2);
   });
 
   it('loads the audit log on retry', async () => {
