@@ -59,7 +59,7 @@ export function OfferRow({ cart, offer, onMove }: OfferRowProps) {
         detail={offer.distanceMeters !== null && formatDistance(offer.distanceMeters)}
       />
       {missingDrinks ? (
-        <Typography variant="detailStrong" color="warning">
+        <Typography variant="detail" color="warning">
           {compareText.missing(missingDrinks)}
         </Typography>
       ) : null}

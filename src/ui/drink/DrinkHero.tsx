@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ProductAvailability } from '@/api/schema';
 import { computePricePer100MlPaise } from '@/core/catalogue';
+import { useDrinkNameVariant } from '@/hooks/useDrinkNameVariant';
 import { drinkText } from '@/i18n/browse';
 import { commonText } from '@/i18n/common';
 import { formatVolume } from '@/i18n/format';
@@ -23,6 +24,7 @@ interface DrinkHeroProps {
 export function DrinkHero({ product, sizes, onSelectSize }: DrinkHeroProps) {
   const { lowestPricePaise, highestPricePaise, storeCount } = product;
   const isLargeText = useIsLargeText();
+  const nameVariant = useDrinkNameVariant(product.name);
   return (
     <Column gap="md" style={[styles.hero, { backgroundColor: useGenreColor(product.genre) }]}>
       <Row gap="md" align="flex-end">
@@ -30,7 +32,7 @@ export function DrinkHero({ product, sizes, onSelectSize }: DrinkHeroProps) {
           <Typography variant="detailStrong" color="textSecondary">
             {commonText.genres[product.genre]}
           </Typography>
-          <Typography variant="title">{product.name}</Typography>
+          <Typography variant={nameVariant}>{product.name}</Typography>
           {lowestPricePaise !== null && highestPricePaise !== null && (
             <Typography variant="detail" color="textSecondary">
               {drinkText.priceRange(lowestPricePaise, highestPricePaise, storeCount)}

@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Drink } from '@/core/genres';
+import { useDrinkNameVariant } from '@/hooks/useDrinkNameVariant';
 import { formatVolume } from '@/i18n/format';
 import { giftText } from '@/i18n/gifts';
 import { Bottle } from '@/ui/components/Bottle';
@@ -13,7 +14,6 @@ import { useIsLargeText } from '@/ui/theme/useTheme';
 
 /** A longer message takes the card's full width under the bottle. */
 const MAX_INLINE_MESSAGE_LENGTH = 64;
-const MAX_TITLE_NAME_LENGTH = 30;
 const MAX_ARCH_WIDTH = 100;
 
 interface BottleArchProps extends Pick<Drink, 'genre'> {
@@ -45,6 +45,7 @@ interface GiftCardProps {
 
 export function GiftCard({ overline, product, message }: GiftCardProps) {
   const isLargeText = useIsLargeText();
+  const nameVariant = useDrinkNameVariant(product.name);
   const archWidth = Math.min(MAX_ARCH_WIDTH, useWindowDimensions().width / 4);
   const isMessageInline = message.length <= MAX_INLINE_MESSAGE_LENGTH;
   const messageText = message !== '' && (
@@ -52,21 +53,16 @@ export function GiftCard({ overline, product, message }: GiftCardProps) {
       {giftText.quoteMessage(message)}
     </Typography>
   );
-  const arch = <BottleArch genre={product.genre} name={product.name} width={archWidth} />;
 
   return (
     <GradientSurface gradient="gift" style={styles.card}>
-      {isLargeText && arch}
       <Row gap="md">
         <Column gap="md" grow>
           <Column gap="xs">
             <Typography variant="detail" color="onFeatureSecondary">
               {overline}
             </Typography>
-            <Typography
-              variant={product.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
-              color="onFeature"
-            >
+            <Typography variant={nameVariant} color="onFeature">
               {product.name}
             </Typography>
             <Typography variant="detail" color="onFeatureSecondary">
@@ -75,7 +71,7 @@ export function GiftCard({ overline, product, message }: GiftCardProps) {
           </Column>
           {isMessageInline && messageText}
         </Column>
-        {!isLargeText && arch}
+        {!isLargeText && <BottleArch genre={product.genre} name={product.name} width={archWidth} />}
       </Row>
       {!isMessageInline && messageText}
     </GradientSurface>

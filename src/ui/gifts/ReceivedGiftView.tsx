@@ -8,6 +8,7 @@ import { useWindowDimensions } from 'react-native';
 
 import type { GiftState } from '@/core/gifts';
 import { useDeclineGift, useMarkGiftSeen, type ReceivedGiftData } from '@/hooks/useGifts';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatDate, formatDateTime } from '@/i18n/format';
 import { giftText } from '@/i18n/gifts';
 import { usePrompts } from '@/providers/PromptsContext';
@@ -27,8 +28,6 @@ import { GiftTimeline } from '@/ui/gifts/GiftTimeline';
 import { SPACING } from '@/ui/theme/tokens';
 
 const INITIAL_STORE_COUNT = 3;
-/** Below this width, at the normal text size, the code does not fit beside its QR code. */
-const MIN_WIDTH_FOR_ROW = 360;
 
 const text = giftText.received;
 
@@ -40,8 +39,8 @@ interface ReceivedGiftViewProps {
 }
 
 function GiftCodeCard({ code, expiresAt }: { code: string; expiresAt: string }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_WIDTH_FOR_ROW;
+  const { width } = useWindowDimensions();
+  const isStacked = useIsNarrow();
   const Container = isStacked ? Column : Row;
   return (
     <CardSegment isFirst isLast>

@@ -27,6 +27,7 @@ import { Typography } from '@/ui/components/Typography';
 import { getRecipientLabel } from '@/ui/gifts/getRecipientLabel';
 import { GiftCard } from '@/ui/gifts/GiftCard';
 import { GiftTimeline } from '@/ui/gifts/GiftTimeline';
+import { useIsLargeText } from '@/ui/theme/useTheme';
 
 const STATE_APPEARANCES = {
   open: { icon: Check, tone: TONES.success },
@@ -78,10 +79,13 @@ function ShareButton({ gift }: { gift: SentGift }) {
 
 export function SentGiftView({ gift, state }: { gift: SentGift; state: GiftState }) {
   const { icon, tone } = STATE_APPEARANCES[state];
+  const isLargeText = useIsLargeText();
   return (
     <>
       <Row gap="md">
-        <IconCircle icon={icon} size={56} color={tone.foreground} background={tone.background} />
+        {!isLargeText && (
+          <IconCircle icon={icon} size={56} color={tone.foreground} background={tone.background} />
+        )}
         <Column grow aria-live="polite">
           <Typography variant="title">{text.titles[state]}</Typography>
           <Typography variant="detail" color="textSecondary">

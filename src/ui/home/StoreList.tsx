@@ -69,11 +69,15 @@ function FilterRow({
     />
   );
   return (
-    <Row justify="space-between" wrap style={{ marginVertical: -SPACING.xs }}>
+    <Row
+      justify="space-between"
+      wrap
+      style={{ columnGap: SPACING.sm, marginVertical: -SPACING.xs }}
+    >
       <Typography variant="heading" aria-live="polite">
         {storeCount === undefined ? homeText.stores : browseText.storeCount(storeCount)}
       </Typography>
-      <Row gap="sm" wrap style={{ flexShrink: 1 }}>
+      <Row wrap style={{ columnGap: SPACING.sm, flexShrink: 1 }}>
         {renderChip('openNow', homeText.openNow)}
         {renderChip('affiliated', browseText.payInApp)}
       </Row>

@@ -38,7 +38,7 @@ export function ExclusionSheet({ excludedUntil, onClose }: ExclusionSheetProps) 
   return (
     <Sheet title={text.breakTitle} onClose={onClose} isBusy={exclusion.isPending}>
       <Typography color="textSecondary">{text.breakRule}</Typography>
-      <Row gap="sm" wrap>
+      <Row gap="sm" wrap style={{ rowGap: 0 }}>
         {durations.map(({ days, label }) => (
           <Chip
             key={days}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { OrderStatus, OrderView } from '@/api/schema';
 import { formatRupees } from '@/core/money';
 import { isAwaitingPickup } from '@/core/orders';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatDateTime, formatDay, joinDetails } from '@/i18n/format';
 import { ordersText } from '@/i18n/orders';
 import { Badge } from '@/ui/components/Badge';
@@ -34,6 +35,8 @@ function describeTime(order: OrderView, status: OrderStatus): string {
 
 export function OrderRow({ order, status }: { order: OrderView; status: OrderStatus }) {
   const [firstLine, ...otherLines] = order.items;
+  const isNarrow = useIsNarrow();
+  const total = <Typography variant="amount">{formatRupees(order.totalPaise)}</Typography>;
   return (
     <ListRow
       title={order.storeName}
@@ -41,10 +44,11 @@ export function OrderRow({ order, status }: { order: OrderView; status: OrderSta
       leading={
         firstLine && <ProductTile genre={firstLine.genre} name={firstLine.name} size={TILE_SIZE} />
       }
-      trailing={<Typography variant="amount">{formatRupees(order.totalPaise)}</Typography>}
+      trailing={!isNarrow && total}
       onPress={() => router.push(`/order/${order.id}`)}
     >
       <Row gap="sm" wrap style={{ marginTop: SPACING.xs, rowGap: SPACING.xs }}>
+        {isNarrow && total}
         <Badge label={ordersText.statusLabels[status]} tone={STATUS_TONES[status]} />
         <Typography variant="caption" color="textSecondary">
           {describeTime(order, status)}

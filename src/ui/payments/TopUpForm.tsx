@@ -63,7 +63,7 @@ export function TopUpForm({ wallet, initialAmountPaise, isBusy, ...props }: TopU
         label={text.amount}
         hint={describeAllowance(wallet)}
       />
-      <Row gap="sm" wrap>
+      <Row gap="sm" wrap style={{ rowGap: 0 }}>
         {listSuggestedTopUps(wallet.addablePaise).map((amountPaise) => (
           <Chip
             key={amountPaise}

@@ -15,14 +15,11 @@ import { PressableSurface } from '@/ui/components/PressableSurface';
 import { DirectionsButton } from '@/ui/components/StoreRow';
 import { Typography } from '@/ui/components/Typography';
 import { HoursSheet } from '@/ui/store/HoursSheet';
-import { useIsLargeText } from '@/ui/theme/useTheme';
 
 /** Name, address, hours and whatever stands in the way of a purchase. */
 export function StoreIntroduction({ store }: { store: StoreDetail }) {
   const now = useNow();
   const [showsHours, setShowsHours] = useState(false);
-  const isLargeText = useIsLargeText();
-  const Layout = isLargeText ? Column : Row;
   const distance = store.distanceMeters !== null && formatDistance(store.distanceMeters);
   const { address, areaName } = store;
   const fullAddress = address.includes(areaName) ? address : `${address}, ${areaName}`;
@@ -34,11 +31,11 @@ export function StoreIntroduction({ store }: { store: StoreDetail }) {
           {joinDetails(distance, fullAddress)}
         </Typography>
       </Column>
-      <Layout gap="sm">
+      <Row gap="sm" justify="space-between" wrap>
         <PressableSurface
           accessibilityHint={storeText.hours}
           onPress={() => setShowsHours(true)}
-          style={!isLargeText && { flex: 1 }}
+          style={{ flexShrink: 1 }}
         >
           <Row gap="xs">
             <OpenStatusText intervals={store.openIntervals} />
@@ -49,7 +46,7 @@ export function StoreIntroduction({ store }: { store: StoreDetail }) {
           </Typography>
         </PressableSurface>
         <DirectionsButton store={store} />
-      </Layout>
+      </Row>
       <ClosureNotice closures={store.closures} />
       {!store.areaActive && <Notice title={storeText.areaOff(store.areaName)} />}
       {!store.affiliated && (

@@ -37,7 +37,7 @@ export function StepLayout({ steps, footer, children }: StepLayoutProps) {
         gap="xs"
         accessible
         aria-label={text.progress(steps.index + 1, steps.count)}
-        style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs }}
+        style={{ paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm }}
       >
         {Array.from({ length: steps.count }, (_, index) => (
           <View
