@@ -1,8 +1,10 @@
 import type { GiftEvent } from '@/api/schema';
 import type { GiftState } from '@/core/gifts';
 import { giftText } from '@/i18n/gifts';
-import { Card } from '@/ui/components/Card';
+import { RowCard } from '@/ui/components/Card';
+import { Column } from '@/ui/components/Layout';
 import { Timeline, type TimelineStep } from '@/ui/components/Timeline';
+import { SPACING } from '@/ui/theme/tokens';
 
 interface GiftTimelineProps {
   gift: { timeline: GiftEvent[]; expiresAt: string };
@@ -24,9 +26,12 @@ export function GiftTimeline({ gift, state }: GiftTimelineProps) {
       { label: events.Refunded, at: null },
     );
   }
+  // Horizontal padding would make three labels overlap with large text.
   return (
-    <Card>
-      <Timeline steps={steps} />
-    </Card>
+    <RowCard>
+      <Column style={{ paddingVertical: SPACING.lg }}>
+        <Timeline steps={steps} />
+      </Column>
+    </RowCard>
   );
 }
