@@ -54,7 +54,7 @@ test('Acceptance check 4, search: the admin sets the stock in the app and a cust
   await secondPhone.getText(name).click();
 
   await expect(secondPhone.getText(store.name)).toBeVisible();
-  await expect(secondPhone.getText(/^450 m/)).toBeVisible();
+  await expect(secondPhone.getText(/^450\sm/)).toBeVisible();
   await expect(secondPhone.getText('₹840 in 1 store')).toBeVisible();
 });
 

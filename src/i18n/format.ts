@@ -23,14 +23,14 @@ export function formatVolume(volumeMl: number): string {
 
 export function formatDistance(distanceMeters: number): string {
   const roundedMeters = Math.max(10, Math.round(distanceMeters / 10) * 10);
-  if (roundedMeters < 1000) return `${roundedMeters} m`;
-  return `${(roundedMeters / 1000).toFixed(roundedMeters < 10_000 ? 1 : 0)} km`;
+  if (roundedMeters < 1000) return `${roundedMeters}\u00A0m`;
+  return `${(roundedMeters / 1000).toFixed(roundedMeters < 10_000 ? 1 : 0)}\u00A0km`;
 }
 
-/** "6:42 pm", "10 pm". All times are those of India. */
+/** "6:42 pm", "10 pm". The space does not break. All times are those of India. */
 export function formatTime(instant: Instant): string {
   const time = getIndiaTime(instant);
-  return time.format(time.minute() === 0 ? 'h a' : 'h:mm a');
+  return time.format(time.minute() === 0 ? 'h\u00A0a' : 'h:mm\u00A0a');
 }
 
 /** "Tue 12 Jan", with the year if it is not the current one. */

@@ -5,6 +5,7 @@ import { commonText } from '@/i18n/common';
 import { Icon } from '@/ui/components/Icon';
 import { Row } from '@/ui/components/Layout';
 import { Typography } from '@/ui/components/Typography';
+import { SPACING } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 
 export function ConnectivityStrip() {
@@ -17,7 +18,7 @@ export function ConnectivityStrip() {
       padding="xs"
       justify="center"
       aria-live="polite"
-      style={{ backgroundColor: colors.textPrimary }}
+      style={{ backgroundColor: colors.textPrimary, paddingHorizontal: SPACING.lg }}
     >
       <Icon icon={WifiOff} size={14} color="background" />
       <Typography variant="captionStrong" color="background">

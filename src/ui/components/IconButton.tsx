@@ -16,7 +16,7 @@ interface IconButtonProps {
 }
 
 export function IconButton({ label, onPress, variant, isDisabled, ...iconProps }: IconButtonProps) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const backgroundColor = colors.surface;
   return (
     <PressableSurface
@@ -26,7 +26,12 @@ export function IconButton({ label, onPress, variant, isDisabled, ...iconProps }
       style={[
         { alignItems: 'center', borderRadius: RADIUS.pill, opacity: isDisabled ? 0.4 : 1 },
         variant === 'outlined' && { backgroundColor, borderWidth: 1, borderColor: colors.border },
-        variant === 'floating' && { backgroundColor, boxShadow: FLOATING_SHADOW },
+        variant === 'floating' && {
+          backgroundColor,
+          boxShadow: FLOATING_SHADOW,
+          borderWidth: isDark ? 1 : 0,
+          borderColor: colors.borderStrong,
+        },
       ]}
     >
       <Icon {...iconProps} />

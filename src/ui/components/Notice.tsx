@@ -13,7 +13,7 @@ import { PressableSurface } from '@/ui/components/PressableSurface';
 import { TONES, type Tone } from '@/ui/components/tones';
 import { Typography } from '@/ui/components/Typography';
 import { RADIUS } from '@/ui/theme/tokens';
-import { useTheme } from '@/ui/theme/useTheme';
+import { useIsLargeText, useTheme } from '@/ui/theme/useTheme';
 
 const TONE_ICONS = {
   neutral: Info,
@@ -35,6 +35,12 @@ interface NoticeProps {
 export function Notice({ tone = 'warning', onPress, actionLabel, ...props }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  const isLargeText = useIsLargeText();
+  const action = actionLabel ? (
+    <Typography variant="detailStrong" color="primary">
+      {actionLabel}
+    </Typography>
+  ) : null;
   const content = (
     <Row
       gap="md"
@@ -55,14 +61,10 @@ export function Notice({ tone = 'warning', onPress, actionLabel, ...props }: Not
             {props.message}
           </Typography>
         ) : null}
+        {isLargeText && action}
       </Column>
-      {actionLabel ? (
-        <Typography variant="detailStrong" color="primary">
-          {actionLabel}
-        </Typography>
-      ) : (
-        onPress && <Icon icon={ChevronRight} size={18} color={foreground} />
-      )}
+      {!isLargeText && action}
+      {onPress && !actionLabel && <Icon icon={ChevronRight} size={18} color={foreground} />}
     </Row>
   );
   return onPress ? (

@@ -1,11 +1,9 @@
-import { useWindowDimensions } from 'react-native';
-
 import type { Drink } from '@/core/genres';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatVolume, joinDetails } from '@/i18n/format';
 import { ProductTile } from '@/ui/components/Bottle';
 import { ListRow, type ListRowProps } from '@/ui/components/ListRow';
 
-const NARROW_SCREEN_WIDTH = 360;
 const SMALL_TILE_SIZE = 44;
 
 interface ProductRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'leading'> {
@@ -16,7 +14,7 @@ interface ProductRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'lea
 }
 
 export function ProductRow({ product, detail, isCompact, ...rowProps }: ProductRowProps) {
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   const size = isCompact || isNarrow ? SMALL_TILE_SIZE : undefined;
   return (
     <ListRow

@@ -16,11 +16,6 @@ export interface TimelineStep {
   isStopped?: boolean;
 }
 
-/** A narrow column may wrap after the day, but not before "am" or "pm". */
-function formatStepTime(timestamp: string): string {
-  return formatNearbyTime(timestamp).replace(/ (?=[ap]m$)/, '\u00A0');
-}
-
 export function Timeline({ steps }: { steps: TimelineStep[] }) {
   const { colors } = useTheme();
 
@@ -59,7 +54,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
                 align="center"
                 maxFontSizeMultiplier={1.3}
               >
-                {formatStepTime(step.at)}
+                {formatNearbyTime(step.at)}
               </Typography>
             )}
           </Column>

@@ -1,13 +1,11 @@
 import { router } from 'expo-router';
 
 import type { ProductAvailability, StoreSummary } from '@/api/schema';
-import { formatRupees } from '@/core/money';
 import { browseText } from '@/i18n/browse';
 import { Badge } from '@/ui/components/Badge';
-import { Column } from '@/ui/components/Layout';
+import { CaptionedPrice } from '@/ui/components/CaptionedPrice';
 import { ProductRow } from '@/ui/components/ProductRow';
 import { StoreRow } from '@/ui/components/StoreRow';
-import { Typography } from '@/ui/components/Typography';
 
 /** A store with its way to pay. It opens the store. */
 export function StoreLinkRow({ store }: { store: StoreSummary }) {
@@ -29,12 +27,7 @@ interface DrinkLinkRowProps {
 export function DrinkLinkRow({ product, onOpen }: DrinkLinkRowProps) {
   const { storeCount, lowestPricePaise } = product;
   const price = lowestPricePaise !== null && (
-    <Column align="flex-end">
-      <Typography variant="caption" color="textSecondary">
-        {browseText.from}
-      </Typography>
-      <Typography variant="amount">{formatRupees(lowestPricePaise)}</Typography>
-    </Column>
+    <CaptionedPrice caption={browseText.from} pricePaise={lowestPricePaise} />
   );
   return (
     <ProductRow

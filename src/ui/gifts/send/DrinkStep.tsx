@@ -21,7 +21,7 @@ import type { QueryState } from '@/ui/components/QueryView';
 import { SearchField } from '@/ui/components/SearchField';
 import { Typography } from '@/ui/components/Typography';
 import { AreaChoice } from '@/ui/gifts/send/AreaChoice';
-import { CaptionedPrice } from '@/ui/gifts/send/CaptionedPrice';
+import { CaptionedPrice } from '@/ui/components/CaptionedPrice';
 import { StepLayout, StepTitle, type StepProps } from '@/ui/gifts/send/StepLayout';
 import type { GiftDraft } from '@/ui/gifts/send/useGiftDraft';
 

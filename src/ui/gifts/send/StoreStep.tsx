@@ -13,7 +13,7 @@ import { QueryList } from '@/ui/components/QueryList';
 import { getVisibleData } from '@/ui/components/QueryView';
 import { ScrollContent } from '@/ui/components/Screen';
 import { AreaChoice } from '@/ui/gifts/send/AreaChoice';
-import { CaptionedPrice } from '@/ui/gifts/send/CaptionedPrice';
+import { CaptionedPrice } from '@/ui/components/CaptionedPrice';
 import { QuoteFallback } from '@/ui/gifts/send/QuoteFallback';
 import { StepLayout, StepTitle, type StepProps } from '@/ui/gifts/send/StepLayout';
 
