@@ -62,7 +62,7 @@ test('a genre shortcut leads through a drink to a store with price and distance'
     .first()
     .click();
 
-  await expect(phone.getText(/^[\d.]+ k?m · .+, Chennai$/)).toBeVisible();
+  await expect(phone.getText(/^[\d.]+\sk?m · .+, Chennai$/)).toBeVisible();
 });
 
 test('a drink that is out of stock says "No store nearby stocks this"', async ({
